@@ -1,0 +1,3 @@
+import { expoExport } from "./expoExport.js";
+
+await expoExport(["--platform", "web", ...process.argv.slice(2)]);

@@ -1,0 +1,1 @@
+export const putReminderChoice = async (_tx, _state, _product, _choice) => {};

@@ -1,0 +1,3 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const backupsSlice = createSlice({ name: "backups", initialState: {}, reducers: {} });

@@ -1,0 +1,5 @@
+import { createSlice } from "@reduxjs/toolkit";
+
+export const noticesSlice = createSlice({ name: "notices", initialState: {}, reducers: {} });
+
+export const selectUnseenNoticeCount = () => 0;
