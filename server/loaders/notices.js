@@ -1,0 +1,1 @@
+export const loadNotices = async () => ({ loaded: 0, skipped: [] });

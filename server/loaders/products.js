@@ -1,0 +1,1 @@
+export const loadProducts = async () => ({ loaded: 0, skipped: [] });

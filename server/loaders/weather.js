@@ -1,0 +1,1 @@
+export const loadWeather = async () => ({ loaded: 0, skipped: [] });
