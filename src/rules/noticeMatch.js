@@ -17,6 +17,8 @@ const isDistinctive = (term) => term.length > 2 && !ORDINARY.has(term) && !/\d/.
 const startsItem = (terms, position) => position === 0 || terms[position - 1] === ITEM_END;
 const follows = (terms, position) => terms[position - 1] === "by" || terms[position - 1] === "for";
 
+const keysOf = (...phrases) => [...new Set(phrases.map((terms) => terms.join("")))].filter(Boolean);
+
 const withoutEnding = (brand) => {
   const short = brand.slice(0, -1);
   return ENDINGS.has(brand.at(-1)) && short.some((term) => isDistinctive(term)) ? withoutEnding(short) : brand;
@@ -36,9 +38,9 @@ const describe = (product) => {
   return {
     id: product.id,
     gtin: toGtin(product.barcode),
-    brandKey: distinctive || words.length > 1 ? brand.join("") : "",
+    brandKeys: distinctive || words.length > 1 ? keysOf(fullBrand, brand) : [],
     ordinaryBrand: !brand.some(isDistinctive),
-    nameKey: rareInWhole > 1 || (rareInWhole === 1 && whole.length > 2) ? whole.join("") : "",
+    nameKeys: rareInWhole > 1 || (rareInWhole === 1 && whole.length > 2) ? keysOf(whole) : [],
     rareInWhole,
     words,
     distinctive,
@@ -47,8 +49,14 @@ const describe = (product) => {
 };
 
 /** Returns a function that visits each run of terms spelling one of the keys, so "bare minerals" is "bareMinerals". */
-const phraseFinder = (entries, keyOf) => {
-  const byKey = groupBy(entries.filter(keyOf), keyOf);
+const phraseFinder = (entries, field) => {
+  const byKey = new Map();
+  for (const entry of entries) {
+    for (const key of entry[field]) {
+      if (!byKey.has(key)) byKey.set(key, []);
+      byKey.get(key).push(entry);
+    }
+  }
   const prefixes = new Set();
   for (const key of byKey.keys()) for (let end = 1; end <= key.length; end++) prefixes.add(key.slice(0, end));
   return (terms, visit) => {
@@ -102,8 +110,8 @@ const isNamedIn = ({ places, spfs, namesKind }, { words, spf, distinctive }) => 
 export const createNoticeMatcher = (products) => {
   const entries = products.map(describe);
   const byGtin = groupBy(entries, ({ gtin }) => gtin);
-  const findBrands = phraseFinder(entries, ({ brandKey }) => brandKey);
-  const findNames = phraseFinder(entries, ({ nameKey }) => nameKey);
+  const findBrands = phraseFinder(entries, "brandKeys");
+  const findNames = phraseFinder(entries, "nameKeys");
 
   const match = (notice) => {
     const terms = notice.terms.split(" ");
@@ -130,6 +138,8 @@ export const createNoticeMatcher = (products) => {
     return [...matches];
   };
 
-  const keys = new Set(entries.flatMap(({ gtin, brandKey, nameKey }) => [gtin, brandKey, nameKey]).filter(Boolean));
+  const keys = new Set(
+    entries.flatMap(({ gtin, brandKeys, nameKeys }) => [gtin, ...brandKeys, ...nameKeys]).filter(Boolean)
+  );
   return { match, keys: [...keys] };
 };
