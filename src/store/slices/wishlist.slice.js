@@ -1,0 +1,33 @@
+import { createSelector } from "@reduxjs/toolkit";
+import { byName } from "../../rules/byName.js";
+import { trimToNull } from "../../utils/text.js";
+import { paidWrite } from "../paidWrite.js";
+import { selectAll } from "./records.slice.js";
+
+/** Priority 1 is the highest. */
+export const selectWishes = createSelector([selectAll.wishItem], (wishes) =>
+  [...wishes].sort((a, b) => a.priority - b.priority || b.createdAt - a.createdAt || byName(a, b))
+);
+
+/** Adds a wish, or edits the one with the given `id`. */
+export const saveWish = ({ id, createdAt, name, brand, priority, note }) =>
+  paidWrite("wishlist", (tx, { now, newId }) =>
+    tx.put("wishItem", [
+      {
+        id: id ?? newId(),
+        name: trimToNull(name),
+        brand: trimToNull(brand),
+        priority,
+        note: trimToNull(note),
+        createdAt: createdAt ?? now,
+        deletedAt: null,
+      },
+    ])
+  );
+
+/** Gives `{ undo }`, a thunk. */
+export const removeWish = (wish) =>
+  paidWrite("wishlist", async (tx) => {
+    await tx.erase("wishItem", [wish.id]);
+    return { undo: saveWish(wish) };
+  });
