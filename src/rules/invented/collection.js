@@ -1,12 +1,12 @@
 import { PRODUCT_TYPES } from "../../data/categories.js";
 import { SHOWCASE } from "../../data/showcase.js";
 import { addDays, dateAt, dayOf } from "../../utils/days.js";
+import { THUMBNAIL_SIDE } from "../photos.js";
 import { isOpened, newProduct } from "../product.js";
 import { derivedId } from "../recordTypes.js";
+import { reminderIdOf } from "../reminders.js";
 import { planProducts } from "./plans.js";
 import { createRandom } from "./random.js";
-
-export const PHOTO_SIDE = 480;
 
 const MINUTE_MS = 60_000;
 
@@ -46,8 +46,8 @@ const photoOf = (product, { random }) => ({
   order: 0,
   isolated: true,
   format: "png",
-  width: PHOTO_SIDE,
-  height: PHOTO_SIDE,
+  width: THUMBNAIL_SIDE,
+  height: THUMBNAIL_SIDE,
 });
 
 const reminderOf = (product, { random, daysAgo }) => {
@@ -55,7 +55,7 @@ const reminderOf = (product, { random, daysAgo }) => {
   const targetType = isTool ? "toolCleaning" : "productReview";
   const intervalDays = isTool ? 7 : 30;
   const lastDoneAt = Math.max(+dateAt(product.openedAt), +dateAt(daysAgo(random.between(1, intervalDays + 3))));
-  const id = derivedId("reminder", targetType, product.id);
+  const id = reminderIdOf(product.id);
   return { id, targetType, productId: product.id, intervalDays, lastDoneAt, active: true };
 };
 
