@@ -24,7 +24,8 @@ const withoutEnding = (brand) => {
   return ENDINGS.has(brand.at(-1)) && short.some((term) => isDistinctive(term)) ? withoutEnding(short) : brand;
 };
 
-const describe = (product) => {
+/** What the matcher reads of a product. */
+export const searchableProduct = (product) => {
   const typed = termsOf(product.name.replace(ASIDES, " "));
   const fullBrand = termsOf(product.brand);
   // With no brand entered, the name often starts with it.
@@ -104,11 +105,10 @@ const isNamedIn = ({ places, spfs, namesKind }, { words, spf, distinctive }) => 
 };
 
 /**
- * `match(notice)` takes a `searchableNotice` and gives `[productId, basis]` pairs, where the basis is "barcode", "brand"
- * or "name". A notice can match only if its terms, with the spaces taken out, hold one of the `keys`.
+ * Takes searchable products. `match(notice)` takes a searchable notice and gives `[productId, basis]` pairs, where the
+ * basis is "barcode", "brand" or "name". Only a notice that holds one of the `keys`, spaces aside, can match.
  */
-export const createNoticeMatcher = (products) => {
-  const entries = products.map(describe);
+export const createNoticeMatcher = (entries) => {
   const byGtin = groupBy(entries, ({ gtin }) => gtin);
   const findBrands = phraseFinder(entries, "brandKeys");
   const findNames = phraseFinder(entries, "nameKeys");

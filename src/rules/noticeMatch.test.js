@@ -1,9 +1,9 @@
 import fc from "fast-check";
-import { createNoticeMatcher } from "./noticeMatch.js";
+import { createNoticeMatcher, searchableProduct } from "./noticeMatch.js";
 import { searchableNotice } from "./noticeText.js";
 
 const basisOf = (product, notice) => {
-  const { match } = createNoticeMatcher([{ id: "p", name: "Product", ...product }]);
+  const { match } = createNoticeMatcher([searchableProduct({ id: "p", name: "Product", ...product })]);
   return match(searchableNotice(typeof notice === "string" ? { title: notice } : notice))[0]?.[1] ?? null;
 };
 
@@ -76,7 +76,7 @@ test("a notice that matches holds one of the matcher's keys, whatever else is in
   fc.assert(
     fc.property(products, phrase(12), (list, title) => {
       const notice = searchableNotice({ title });
-      const owned = list.map((product, id) => ({ ...product, id }));
+      const owned = list.map((product, id) => searchableProduct({ ...product, id }));
       const alone = createNoticeMatcher([owned[0]]);
       const matches = alone.match(notice);
       expect(
