@@ -1,4 +1,12 @@
-import { resolve } from "node:path";
+import { homedir } from "node:os";
+import { join, resolve, sep } from "node:path";
+import { fileURLToPath } from "node:url";
+
+const PACKAGE_ROOT = fileURLToPath(new URL("..", import.meta.url));
+// An installed package's folder is replaced by every update, so its data lives in the home folder.
+const DEFAULT_DATA_DIR = PACKAGE_ROOT.split(sep).includes("node_modules")
+  ? join(homedir(), ".makeup-inventory-organizer")
+  : join(PACKAGE_ROOT, "data");
 
 /** A mistake in a setting or a feed. Its message is written for the operator, so it is shown without a stack. */
 export class OperatorError extends Error {}
@@ -30,7 +38,7 @@ export const readConfig = (env) => ({
   env,
   host: env.HOST || "127.0.0.1",
   port: wholeNumber(env, "PORT", 3000, { max: 65_535 }),
-  dataDir: resolve(env.DATA_DIR || "data"),
+  dataDir: resolve(env.DATA_DIR || DEFAULT_DATA_DIR),
   databaseUrl: env.DATABASE_URL || null,
   trustProxy: trustedProxies(env.TRUST_PROXY),
   corsOrigins: commaList(env.CORS_ORIGINS),

@@ -7,7 +7,7 @@ const SHUTDOWN_GRACE_MS = 10_000;
 
 /**
  * Opens the database, listens, and follows the feeds that `env` names. `close()` lets running requests finish.
- * `site` is `{ plugin, fallback }`, for serving pages beside the API.
+ * `site` is `{ register, fallback }`, for serving pages beside the API.
  */
 export const startServer = async (env, { clock = Date, logStream, site } = {}) => {
   const config = readConfig(env);
@@ -16,7 +16,7 @@ export const startServer = async (env, { clock = Date, logStream, site } = {}) =
   let app, url;
   try {
     app = createApp({ config, db, clock, logStream, fallback: site?.fallback });
-    if (site) app.register(site.plugin);
+    site?.register(app);
     url = await app.listen({ host: config.host, port: config.port });
   } catch (error) {
     await db.destroy();
