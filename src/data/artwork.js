@@ -94,7 +94,7 @@ export const DRAWINGS = {
   ],
   tube: [
     [SHADE, TUBE],
-    ["shadow", box(9, 24, 3.5, 1, 0)],
+    ["gold", box(9, 24, 3.5, 1, 0)],
     ["ink", box(47, 14, 9, 0, 2)],
     ["cream", box(22, 11, 13, 1.5)],
   ],

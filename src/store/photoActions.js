@@ -1,5 +1,5 @@
 import { asCutOut, MAX_PHOTOS, photoPath, photoRecords, withOriginals } from "../rules/photos.js";
-import { indexById } from "../utils/collections.js";
+import { indexById, oncePer } from "../utils/collections.js";
 import { Refusal } from "../utils/refusal.js";
 import { selectRecord } from "./slices/records.slice.js";
 
@@ -12,9 +12,13 @@ export const putOwnerPhotos = async (tx, ownerType, ownerId, photos) => {
   // Two devices can each add photos, so a longer list may be kept but not added to.
   if (photos.length > Math.max(MAX_PHOTOS, before.length)) throw new Refusal("photos.tooMany", { max: MAX_PHOTOS });
   const wanted = indexById(photoRecords(ownerType, ownerId, photos));
+  const changed = Object.keys(wanted).filter((id) => differs(stored[id], wanted[id]));
+  if ((await tx.get("photo", changed)).some((photo) => photo.deletedAt == null && photo.ownerId !== ownerId)) {
+    throw new Error("A photo that has another owner must be copied first");
+  }
   await tx.put(
     "photo",
-    Object.values(wanted).filter((record) => differs(stored[record.id], record))
+    changed.map((id) => wanted[id])
   );
   await tx.erase(
     "photo",
@@ -24,10 +28,24 @@ export const putOwnerPhotos = async (tx, ownerType, ownerId, photos) => {
 
 /** Removes the files of those photos that no record holds. It never fails: the next launch clears what is left. */
 export const discardUnsavedPhotos =
-  (photos) =>
+  (photos, { except = [] } = {}) =>
   async (_, getState, { device }) => {
-    const unsaved = withOriginals(photos ?? []).filter(({ id }) => !selectRecord(getState(), "photo", id));
+    const kept = indexById(withOriginals(except));
+    const unsaved = withOriginals(photos ?? []).filter(({ id }) => !kept[id] && !selectRecord(getState(), "photo", id));
     await Promise.allSettled(unsaved.map(device.images.remove));
+  };
+
+const holdsOn = oncePer(() => new Set());
+
+export const photosInOpenForms = (device) => [...holdsOn(device)].flat();
+
+/** Keeps the photos' files from being cleared away, until the function that it gives is called. */
+export const holdPhotos =
+  (photos) =>
+  (_, __, { device }) => {
+    const hold = withOriginals(photos);
+    holdsOn(device).add(hold);
+    return () => void holdsOn(device).delete(hold);
   };
 
 /** Makes a new photo from an old one by `remake`, and a cut-out's original with it if that is on this device. */
