@@ -1,4 +1,4 @@
-import { TYPE_NAMES } from "../rules/recordTypes.js";
+import { BLANK, TYPE_NAMES } from "../rules/recordTypes.js";
 import { isAmong } from "./tables.js";
 
 const toSummary = ([id, count, firstDay, lastDay]) => ({ id, count, firstDay, lastDay });
@@ -28,8 +28,14 @@ export const eraseProducts = async (tx, productIds) => {
     await tx.erase(type, ids);
     return ids;
   };
-  for (const type of ["useLog", "reminder", "rotationSlot"]) await eraseAmong(type, "productId", productIds);
+  for (const type of ["useLog", "reminder", "rotationSlot", "productVersion"])
+    await eraseAmong(type, "productId", productIds);
   const kitItemIds = await eraseAmong("kitItem", "productId", productIds);
   await eraseAmong("photo", "ownerId", [...productIds, ...kitItemIds]);
-  await tx.erase("product", productIds);
+  // The tombstone keeps the stamp of the deletion, so sync can tell whether another device restored the product since.
+  const products = await tx.get("product", productIds);
+  await tx.put(
+    "product",
+    products.map(({ id, updatedAt }) => ({ id, ...BLANK.product, deletedAt: updatedAt }))
+  );
 };

@@ -88,6 +88,8 @@ export const RECORD_TYPES = {
   wishItem: { name: required(label), brand: label, priority: required(integer(1, 3)), note, createdAt: instant },
   watchTerm: { term: required(label) },
   place: { name: required(label), kind: required(oneOf(["car", "bathroom", "other"])) },
+  // The side of a sync conflict that lost, as the JSON of a product's fields.
+  productVersion: { productId: required(reference), content: required(text(200_000)), editedAt: required(instant) },
 };
 
 export const TYPE_NAMES = Object.keys(RECORD_TYPES);
