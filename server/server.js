@@ -27,7 +27,10 @@ export const startServer = async (env, { clock = Date, logStream, site } = {}) =
 
   const shutDown = async () => {
     const impatience = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    // A kept-alive connection stays open after its last answer.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), 50);
     await Promise.all([app.close(), stopFeeds()]);
+    clearInterval(sweep);
     clearTimeout(impatience);
     await db.destroy();
   };

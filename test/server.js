@@ -18,7 +18,7 @@ const createTestDatabase = async () => {
   const name = `test_${randomUUID().replaceAll("-", "")}`;
   await administer(`CREATE DATABASE ${name}`);
   const url = Object.assign(new URL(process.env.TEST_DATABASE_URL), { pathname: name }).href;
-  return { url, drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`) };
+  return { url, drop: () => administer(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`) };
 };
 
 /**
