@@ -33,7 +33,7 @@ export const purchaseHistory = (products) => {
     }));
 };
 
-/** For each currency, what went on each of the last twelve months, on `earlier` ones and on `undated` products. */
+/** For each currency, the most used first: what went on the last twelve `months`, `earlier` ones and `undated` products. */
 export const spendingByCurrency = (history, today) => {
   const charted = monthsFrom(today, 1 - CHART_MONTHS);
   const spending = new Map();
@@ -51,7 +51,10 @@ export const spendingByCurrency = (history, today) => {
       else (sums.months[charted.indexOf(month)] ?? sums.months.at(-1)).minor += minor;
     }
   }
-  return [...spending.keys()].sort().map((currency) => spending.get(currency));
+  const priced = history.flatMap(({ products }) => products).filter(({ priceMinor }) => priceMinor != null);
+  return [...groupBy(priced, ({ currency }) => currency)]
+    .sort((a, b) => b[1].length - a[1].length)
+    .map(([currency]) => spending.get(currency));
 };
 
 /** How many products are `due`, reach their use-by date in each of twelve `months`, do so `later`, or are `undated`. */

@@ -2,6 +2,8 @@
 // "cleaning", which repeat, or "beforeUseBy", which comes once.
 import { groupBy } from "../utils/collections.js";
 import { addDays, dateAt, dayOf } from "../utils/days.js";
+import { compareText } from "../utils/text.js";
+import { byName } from "./byName.js";
 import { isActive } from "./product.js";
 import { derivedId, RECORD_TYPES } from "./recordTypes.js";
 import { reviewDayOf } from "./useBy.js";
@@ -69,6 +71,18 @@ export const agendaOf = (reminders, productsById) => {
 };
 
 export const isDue = ({ dueDay }, today) => dueDay !== null && dueDay <= today;
+
+/** The agenda in order, as what is `due`, `upcoming`, and `waiting` for a use-by date. */
+export const splitAgenda = (agenda, today) => {
+  const sorted = [...agenda].sort(
+    (a, b) => compareText(a.dueDay ?? "", b.dueDay ?? "") || byName(a.product, b.product)
+  );
+  return {
+    due: sorted.filter((entry) => isDue(entry, today)),
+    upcoming: sorted.filter(({ dueDay }) => dueDay > today),
+    waiting: sorted.filter(({ dueDay }) => !dueDay),
+  };
+};
 
 /** The change that each action makes to a reminder. */
 export const reminderChanges = {

@@ -34,12 +34,13 @@ const changeReminder =
         const [entry] = agendaOf(await tx.get("reminder", [id]), getState().records.product);
         if (!entry) throw new Refusal("reminders.gone");
         const { lastDoneAt, snoozedUntil, active } = entry.reminder;
-        await tx.put("reminder", [{ id, ...changeFor(entry, clock.now()) }]);
-        return { undo: write((later) => later.put("reminder", [{ id, lastDoneAt, snoozedUntil, active }])) };
+        const change = changeFor(entry, clock.now());
+        await tx.put("reminder", [{ id, ...change }]);
+        return { ...change, undo: write((later) => later.put("reminder", [{ id, lastDoneAt, snoozedUntil, active }])) };
       })
     );
 
-/** These give `{ undo }`, a thunk. */
+/** These give the changed fields and `undo`, a thunk. */
 export const markReminderDone = changeReminder(reminderChanges.done);
 export const snoozeReminder = changeReminder(reminderChanges.snooze);
 

@@ -26,23 +26,22 @@ export const selectRotation = createSelector(
 export const selectRotationPicks = (state, day) =>
   selectAllows(state, "rotation") ? selectRotation(state)[weekdayOf(day)] : NONE;
 
-export const addToRotation = (weekday, productIds) =>
-  paidWrite("rotation", (tx) =>
-    tx.put(
-      "rotationSlot",
-      productIds.map((productId) => ({ id: slotId(weekday, productId), weekday, productId, deletedAt: null }))
-    )
-  );
-
-/** Gives `{ undo }`, a thunk. */
-export const removeFromRotation = (weekday, productId) =>
+/** Makes these the weekday's picks. Slots that are out of sight, such as an archived product's, are left alone. */
+export const setRotationPicks = (weekday, productIds) =>
   paidWrite("rotation", async (tx, { state }) => {
-    const slots = selectAll
+    const shown = selectRotation(state)[weekday].map(({ id }) => id);
+    const added = productIds.filter((id) => !shown.includes(id));
+    const dropped = selectAll
       .rotationSlot(state)
-      .filter((slot) => slot.weekday === weekday && slot.productId === productId);
+      .filter(
+        (slot) => slot.weekday === weekday && shown.includes(slot.productId) && !productIds.includes(slot.productId)
+      );
     await tx.remove(
       "rotationSlot",
-      slots.map(({ id }) => id)
+      dropped.map(({ id }) => id)
     );
-    return { undo: addToRotation(weekday, [productId]) };
+    await tx.put(
+      "rotationSlot",
+      added.map((productId) => ({ id: slotId(weekday, productId), weekday, productId, deletedAt: null }))
+    );
   });

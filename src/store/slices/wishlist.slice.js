@@ -1,6 +1,6 @@
 import { createSelector } from "@reduxjs/toolkit";
 import { byName } from "../../rules/byName.js";
-import { trimToNull } from "../../utils/text.js";
+import { wishOf } from "../../rules/wish.js";
 import { paidWrite } from "../paidWrite.js";
 import { selectAll } from "./records.slice.js";
 
@@ -10,19 +10,9 @@ export const selectWishes = createSelector([selectAll.wishItem], (wishes) =>
 );
 
 /** Adds a wish, or edits the one with the given `id`. */
-export const saveWish = ({ id, createdAt, name, brand, priority, note }) =>
+export const saveWish = ({ id, createdAt, ...fields }) =>
   paidWrite("wishlist", (tx, { now, newId }) =>
-    tx.put("wishItem", [
-      {
-        id: id ?? newId(),
-        name: trimToNull(name),
-        brand: trimToNull(brand),
-        priority,
-        note: trimToNull(note),
-        createdAt: createdAt ?? now,
-        deletedAt: null,
-      },
-    ])
+    tx.put("wishItem", [{ id: id ?? newId(), ...wishOf(fields), createdAt: createdAt ?? now, deletedAt: null }])
   );
 
 /** Gives `{ undo }`, a thunk. */
