@@ -101,11 +101,13 @@ export const logUses = (entries, day) => async (dispatch, getState, services) =>
   const batch = waitingTaps.get(db) ?? { uses: [] };
   batch.uses.push(...uses);
   if (!batch.written) {
+    const close = () => waitingTaps.get(db) === batch && waitingTaps.delete(db);
     const work = (tx) => {
-      if (waitingTaps.get(db) === batch) waitingTaps.delete(db);
+      close();
       return putNew(tx, batch.uses, getState());
     };
-    batch.written = dispatch(writeUses(work, { settled: batch.uses }));
+    // A transaction can fail before its work begins.
+    batch.written = dispatch(writeUses(work, { settled: batch.uses })).finally(close);
     waitingTaps.set(db, batch);
   }
   const own = new Set(idsOf(uses));
