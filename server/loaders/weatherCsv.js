@@ -14,7 +14,7 @@ const COLUMNS = {
 const DELIMITERS = [",", ";", "\t", "|"];
 const HEADER_WITHIN_LINES = 50;
 const UNKNOWN_COORDINATE = -99.99;
-const DECIMAL = /^[+-]?(\d+([.,]\d+)?|\.\d+)$/;
+const DECIMAL = /^[+-]?(\d+([.,]\d+)?|\.\d+)(e[+-]?\d+)?$/i;
 const TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?) ?(Z|UTC|[+-]\d\d(?::?\d\d)?)?$/i;
 
 const findHeader = (lines) => {

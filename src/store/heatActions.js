@@ -29,9 +29,9 @@ const locate = async (location) => {
   }
 };
 
-const askServer = async (dispatch, position, clock) => {
+const askServer = async (dispatch, query, clock) => {
   try {
-    const answer = await dispatch(callBackend(weatherApi.endpoints.nearbyWeather, position));
+    const answer = await dispatch(callBackend(weatherApi.endpoints.nearbyWeather, query));
     const reading = readingFrom(answer, clock.now());
     if (!reading) return { problem: "answer" };
     return isFresh(reading.observedAt, clock.now()) ? { reading } : { problem: "stale" };
@@ -68,7 +68,8 @@ export const checkHeat =
     dispatch(heatCheckStarted(id));
     const { position, problem } = await locate(device.location);
     if (!isCurrent()) return;
-    const found = position ? await askServer(dispatch, position, clock) : { problem };
+    // The id keeps this call from joining an older one that still waits on another server.
+    const found = position ? await askServer(dispatch, { ...position, id }, clock) : { problem };
     if (!isCurrent()) return;
     const outcome = { ...found, checkedAt: clock.now() };
     // Queued before the store changes, so a screen that then reads the history finds the new rows.
