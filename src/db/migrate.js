@@ -23,7 +23,7 @@ export const inTransaction = async (connection, work) => {
 
 export const migrate = async (connection, migrations = MIGRATIONS) => {
   const [{ user_version: version }] = await connection.getAllAsync("PRAGMA user_version", []);
-  if (version > migrations.length) throw new Refusal("recovery.newer");
+  if (version > migrations.length) throw new Refusal("common.recovery.newer");
   if (version === migrations.length) return;
   await inTransaction(connection, () =>
     connection.execAsync(`${migrations.slice(version).join(";")}; PRAGMA user_version = ${migrations.length}`)

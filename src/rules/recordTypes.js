@@ -54,6 +54,8 @@ export const RECORD_TYPES = {
     previousId: reference,
     // When it reached its present storage place.
     storedAt: instant,
+    // The ingredients were read from a photo, so a letter may be wrong.
+    ingredientsScanned: flag,
   },
   photo: {
     ownerType: required(oneOf(["product", "kitItem"])),

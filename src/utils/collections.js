@@ -27,3 +27,7 @@ export const oncePer = (compute) => {
     return results.get(subject);
   };
 };
+
+/** The list with the item added at its end, or removed if it was there. */
+export const toggled = (items, item) =>
+  items.includes(item) ? items.filter((other) => other !== item) : [...items, item];

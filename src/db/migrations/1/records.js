@@ -25,7 +25,7 @@ export const records = [
      storage TEXT, notes TEXT, barcode TEXT, status TEXT, openedAt TEXT, paoMonths INTEGER, useByOverride TEXT,
      rating INTEGER, repurchaseNote TEXT, ingredientsText TEXT, createdAt INTEGER, archivedAt INTEGER, type TEXT,
      shadeColor TEXT, size REAL, sizeUnit TEXT, goalUses INTEGER, goalCostMinor INTEGER, archiveReason TEXT,
-     previousId TEXT, storedAt INTEGER`
+     previousId TEXT, storedAt INTEGER, ingredientsScanned INTEGER`
   ),
   table(
     "photo",

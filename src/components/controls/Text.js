@@ -1,0 +1,25 @@
+import { Text as NativeText, StyleSheet } from "react-native";
+import { colors, typography } from "../../data/theme";
+import { scaledType } from "./textScale";
+
+/** `variant` names a style in the theme. `heading` is the heading level, 1 for a screen's title. */
+export const Text = ({ variant = "body", color, muted, centered, heading, style, ...props }) => (
+  <NativeText
+    role={heading ? "heading" : undefined}
+    aria-level={heading}
+    maxFontSizeMultiplier={2}
+    style={[textStyles[variant], muted && styles.muted, centered && styles.centered, color && { color }, style]}
+    {...props}
+  />
+);
+
+export const textStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(typography).map(([name, type]) => [name, { ...scaledType(type), color: colors.ink }])
+  )
+);
+
+const styles = StyleSheet.create({
+  muted: { color: colors.muted },
+  centered: { textAlign: "center" },
+});

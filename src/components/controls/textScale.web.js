@@ -1,0 +1,9 @@
+const USUAL_FONT_SIZE = 16;
+
+export const textScale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_FONT_SIZE;
+
+export const scaledType = ({ fontFamily, fontSize, lineHeight }) => ({
+  fontFamily: `${fontFamily}, serif`,
+  fontSize: fontSize * textScale,
+  lineHeight: lineHeight * textScale,
+});

@@ -1,0 +1,45 @@
+import { createContext, useContext, useMemo, useState } from "react";
+import { Keyboard } from "react-native";
+import { ChoiceDialog } from "./ChoiceDialog";
+import { ConfirmDialog } from "./ConfirmDialog";
+import { PromptDialog } from "./PromptDialog";
+
+const AskContext = createContext(null);
+
+/**
+ * `confirm` resolves true or false. `choose` and `prompt` resolve the answer, or undefined when closed.
+ * `custom(Dialog, props)` shows any sheet that calls its `onAnswer` prop.
+ */
+export const useAsk = () => useContext(AskContext);
+
+let nextKey = 0;
+
+export const Dialogs = ({ children }) => {
+  const [waiting, setWaiting] = useState([]);
+
+  const ask = useMemo(() => {
+    const custom = (Dialog, props) =>
+      new Promise((resolve) => {
+        const key = nextKey++;
+        const onAnswer = (answer) => {
+          setWaiting((dialogs) => dialogs.filter((dialog) => dialog.key !== String(key)));
+          resolve(answer);
+        };
+        Keyboard.dismiss();
+        setWaiting((dialogs) => [...dialogs, <Dialog key={key} {...props} onAnswer={onAnswer} />]);
+      });
+    return {
+      custom,
+      confirm: (props) => custom(ConfirmDialog, props),
+      choose: (props) => custom(ChoiceDialog, props),
+      prompt: (props) => custom(PromptDialog, props),
+    };
+  }, []);
+
+  return (
+    <AskContext value={ask}>
+      {children}
+      {waiting}
+    </AskContext>
+  );
+};

@@ -1,0 +1,43 @@
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { colors, radii, sizes, space } from "../../data/theme";
+import { Text } from "../controls/Text";
+import { textScale } from "../controls/textScale";
+import { Touchable } from "../controls/Touchable";
+import { Column } from "../layout/Column";
+
+/** Floats above the dock or a pinned button, so that it never takes a tap meant for them. */
+export const Toast = ({ message, actions = [], failed, onAction }) => (
+  <Column style={[styles.place, { bottom: useSafeAreaInsets().bottom + sizes.dock * Math.sqrt(textScale) + space.sm }]}>
+    <View role={failed ? "alert" : "status"} style={[styles.toast, failed && styles.failed]}>
+      <Text variant="small" color={colors.onInk} style={styles.message}>
+        {message}
+      </Text>
+      {actions.map((action) => (
+        <Touchable key={action.title} onPress={() => onAction(action)} style={styles.action}>
+          <Text variant="smallStrong" color={colors.blush}>
+            {action.title}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  </Column>
+);
+
+const styles = StyleSheet.create({
+  place: { position: "absolute", pointerEvents: "box-none" },
+  toast: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    minHeight: sizes.control,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.ink,
+  },
+  failed: { backgroundColor: colors.danger },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * textScale, padding: space.sm },
+  action: { justifyContent: "center", paddingHorizontal: space.md },
+});

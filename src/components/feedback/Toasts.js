@@ -1,0 +1,34 @@
+import { createContext, useContext, useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+import { Toast } from "./Toast";
+
+const PLAIN_MS = 4000;
+const WITH_ACTION_MS = 8000;
+
+const ToastContext = createContext(null);
+
+/** `toast({ message, actions: [{ title, onPress }], failed })` replaces the one on screen; `toast(null)` hides it. */
+export const useToast = () => useContext(ToastContext);
+
+export const Toasts = ({ children }) => {
+  const [toast, setToast] = useState(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => setToast(null), toast.actions?.length || toast.failed ? WITH_ACTION_MS : PLAIN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  const act = ({ onPress }) => {
+    setToast(null);
+    onPress();
+  };
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <Toast {...toast} onAction={act} />}
+    </ToastContext>
+  );
+};

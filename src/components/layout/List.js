@@ -1,0 +1,34 @@
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { sizes, space } from "../../data/theme";
+
+const byId = (item) => item.id;
+// FlashList would otherwise follow the first visible row when a search or sort reorders the data.
+const STAY_PUT = { disabled: true };
+const Gap = () => <View style={styles.gap} />;
+
+/** A virtualised list between the gutters. It takes FlashList's props; items are keyed by `id`. */
+export const List = ({ header, empty, footer, inSheet, gutter = space.gutter, ...props }) => {
+  const { width } = useWindowDimensions();
+  const margin = inSheet ? 0 : Math.max(0, (width - sizes.column) / 2);
+  return (
+    <FlashList
+      tabIndex={0}
+      keyExtractor={byId}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={STAY_PUT}
+      contentContainerStyle={{ paddingHorizontal: margin + gutter, paddingTop: space.lg, paddingBottom: space.xl }}
+      ItemSeparatorComponent={Gap}
+      ListHeaderComponent={header ? <View style={styles.header}>{header}</View> : null}
+      ListEmptyComponent={empty || null}
+      ListFooterComponent={footer ? <View style={styles.footer}>{footer}</View> : null}
+      {...props}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  gap: { height: space.sm },
+  header: { gap: space.md, paddingBottom: space.md },
+  footer: { gap: space.md, paddingTop: space.md },
+});
