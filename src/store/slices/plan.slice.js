@@ -21,6 +21,7 @@ export const { planKnown, upgradeOffered, upgradeClosed } = planSlice.actions;
 
 export const selectEntitlement = (state) => state.plan.entitlement;
 export const selectHasBeenPaid = (state) => state.plan.hasBeenPaid;
+export const selectOfferReason = (state) => state.plan.offerReason;
 export const selectAllows = (state, feature) => allows(selectEntitlement(state), feature);
 
 /** For paid thunks. The refusal opens the Upgrade sheet. */
@@ -58,3 +59,8 @@ export const restorePurchases =
   () =>
   async (dispatch, _, { device }) =>
     dispatch(adopt(await device.billing.restore()));
+
+export const fetchOffers =
+  () =>
+  (_dispatch, _getState, { device }) =>
+    device.billing.getOffers();

@@ -39,3 +39,11 @@ export const saveSettings =
       throw error;
     }
   };
+
+/** A refused or unavailable permission must not hold anyone at the door. */
+export const finishOnboarding =
+  ({ notifications }) =>
+  async (dispatch, _, { device }) => {
+    if (notifications) await device.notifier.requestPermission().catch(() => {});
+    await dispatch(saveSettings({ onboarded: true }));
+  };

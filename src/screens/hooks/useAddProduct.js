@@ -1,0 +1,14 @@
+import { useNavigation } from "@react-navigation/native";
+import { useStore } from "react-redux";
+import { upgradeOffered } from "../../store/slices/plan.slice";
+import { selectHasRoom } from "../../store/slices/products.slice";
+
+/** Opens the form for a new product, or the Upgrade sheet when the free plan is full. */
+export const useAddProduct = () => {
+  const navigation = useNavigation();
+  const store = useStore();
+  return (params) =>
+    selectHasRoom(store.getState())
+      ? navigation.push("ProductNew", params)
+      : store.dispatch(upgradeOffered("unlimitedProducts"));
+};
