@@ -1,1 +1,52 @@
-export {};
+import { TYPE_NAMES } from "../rules/recordTypes.js";
+import { isAmong } from "./tables.js";
+
+const ROWS_PER_READ = 5000;
+
+// Recently deleted is part of the collection; other deleted records are only tombstones.
+const keptCondition = (type) => (type === "product" ? "name IS NOT NULL" : "deletedAt IS NULL");
+
+/** The records of a type that a backup holds. They come in pages, so that no one text is huge. */
+export const keptRecords = async (tx, type) => {
+  const pages = [];
+  for (let after = ""; after != null; after = pages.at(-1)[ROWS_PER_READ - 1]?.id) {
+    pages.push(await tx.find(type, `id > ? AND ${keptCondition(type)} ORDER BY id LIMIT ${ROWS_PER_READ}`, [after]));
+  }
+  return pages.flat();
+};
+
+export const allKeptRecords = async (tx) => {
+  const records = {};
+  for (const type of TYPE_NAMES) records[type] = await keptRecords(tx, type);
+  return records;
+};
+
+/** A text that changes when any kept record does, since every change moves that record's stamp. */
+export const fingerprint = async (tx) => {
+  const parts = TYPE_NAMES.map(
+    (type) =>
+      `(SELECT count(*) || ':' || coalesce(sum(updatedAt % 1000000007), 0) FROM ${type} WHERE ${keptCondition(type)})`
+  );
+  return (await tx.first(`SELECT json_array(${parts}) AS fingerprint`)).fingerprint;
+};
+
+/** Newest first, in the order taken, whatever the clock said. */
+export const list = (tx) =>
+  tx.all("SELECT id, kind, createdAt, fileUri, productCount, fingerprint FROM backup ORDER BY rowid DESC");
+
+/** A Map from each pooled photo that some backup names to its checksum. */
+export const pooledPhotos = async (tx) =>
+  new Map(await tx.rows("key, value", "(SELECT DISTINCT key, value FROM backup, json_each(backup.photos))"));
+
+export const add = (tx, { id, kind, createdAt, fileUri, productCount, fingerprint: taken, photos }) =>
+  tx.run("INSERT INTO backup VALUES (?, ?, ?, ?, ?, ?, ?)", [
+    id,
+    kind,
+    createdAt,
+    fileUri,
+    productCount,
+    taken,
+    JSON.stringify(photos),
+  ]);
+
+export const keepOnly = (tx, ids) => tx.run(`DELETE FROM backup WHERE NOT ${isAmong("id")}`, [JSON.stringify(ids)]);
