@@ -33,6 +33,9 @@ export const toGtin = (text) => {
   return (isUpcE(digits) ? expandUpcE(digits) : digits).padStart(GTIN_LENGTH, "0");
 };
 
+/** Some scanners report a UPC-A with a zero in front that the label does not show. */
+export const asPrinted = (code) => code.replace(/^0(?=\d{12}$)/, "");
+
 // Labels print a UPC's first and last digits small, and people who copy one often leave them out.
 const readingsOfShortCode = (digits) => {
   if (digits.length === 10) return [`0${digits}${checkDigit(digits)}`];

@@ -1,0 +1,2 @@
+/** Phones decode barcodes themselves, so there is nothing to load. */
+export const loadDecoder = async () => {};
