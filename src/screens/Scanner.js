@@ -2,6 +2,7 @@ import { CommonActions, useNavigation, useRoute } from "@react-navigation/native
 import { useEffect, useEffectEvent, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
+import { useDevice } from "../components/app/DeviceContext";
 import { Button } from "../components/controls/Button";
 import { Banner } from "../components/feedback/Banner";
 import { Busy } from "../components/feedback/Busy";
@@ -26,6 +27,7 @@ export const Scanner = () => {
   const from = useRoute().params?.from;
   const dispatch = useDispatch();
   const toast = useToast();
+  const { haptics } = useDevice();
   const [barcode, setBarcode] = useState(null);
   const products = useSelector(selectActiveProducts);
   const owned = useMemo(() => withBarcode(products, barcode), [products, barcode]);
@@ -42,6 +44,10 @@ export const Scanner = () => {
     if (outcome !== "found") toast({ message: t(`scanner.${outcome}`) });
     leaveWith(fields.credit ? { ...fields, credit: t("scanner.credit", { source: fields.credit }) } : fields);
   });
+
+  useEffect(() => {
+    if (barcode) haptics.tick();
+  }, [barcode, haptics]);
 
   useEffect(() => {
     if (!barcode || isOwned) return;

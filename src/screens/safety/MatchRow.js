@@ -13,10 +13,23 @@ export const MatchRow = ({ match: { productId, title, reason, reportDate, basis 
   const navigation = useNavigation();
   const product = useSelector((state) => selectProduct(state, productId));
   if (!product) return null;
+  const reported = t("notices.reported", { date: format.day(reportDate) });
+  const spoken = [
+    product.name,
+    product.brand,
+    isNew && t("notices.new"),
+    t(`notices.basis.${basis}`),
+    reported,
+    reason,
+  ];
   return (
-    <ProductRow product={product} onPress={() => navigation.navigate("Product", { id: productId, tab: "safety" })}>
+    <ProductRow
+      product={product}
+      label={spoken.filter(Boolean).join(", ")}
+      onPress={() => navigation.navigate("Product", { id: productId, tab: "safety" })}
+    >
       <MatchBadges basis={basis} isNew={isNew} />
-      <Text variant="smallStrong">{t("notices.reported", { date: format.day(reportDate) })}</Text>
+      <Text variant="smallStrong">{reported}</Text>
       {!!reason && (
         <Text variant="small" numberOfLines={3}>
           {t("notices.reason", { reason })}
