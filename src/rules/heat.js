@@ -45,6 +45,19 @@ export const warmPlacesOf = (places) =>
     .map((place) => ({ ...place, opened: place.products.filter(isOpened) }))
     .sort((a, b) => (b.kind === "car") - (a.kind === "car"));
 
+/** What to say about a warm place under a reading, or null for nothing. `level` is null without an opened product. */
+export const adviceFor = (place, reading) => {
+  const level = heatLevel(reading);
+  const cabinC = place.kind === "car" ? cabinEstimateC(reading?.tempC) : null;
+  if (!level && cabinC == null) return null;
+  return {
+    level: place.opened.length > 0 ? level : null,
+    highC: reading.high?.tempC ?? reading.tempC,
+    cabinC,
+    unopened: place.products.length - place.opened.length,
+  };
+};
+
 /** The history rows that a reading adds: one for each of its temperatures and each product that was there by then. */
 export const exposuresOf = ({ tempC, observedAt, high }, warmPlaces) =>
   [{ tempC, at: observedAt }, ...(high ? [high] : [])].flatMap((moment) =>

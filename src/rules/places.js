@@ -1,6 +1,6 @@
 import { groupBy, oncePer } from "../utils/collections.js";
 import { compareText, nameKey, wordsOf } from "../utils/text.js";
-import { derivedId } from "./recordTypes.js";
+import { derivedId, RECORD_TYPES } from "./recordTypes.js";
 
 export const PLACE_KINDS = ["car", "bathroom", "other"];
 
@@ -48,3 +48,7 @@ export const placesOf = (products, corrections) =>
       return { key, name, kind: kindOf(name, corrections), products: held };
     })
     .sort((a, b) => b.products.length - a.products.length || compareText(a.key, b.key));
+
+/** Why a trimmed text cannot name a place, or null. */
+export const placeNameProblem = (name) =>
+  nameKey(name) ? RECORD_TYPES.place.name.problem(name) : { key: "heat.place.nameMissing" };

@@ -1,5 +1,4 @@
 import { exposuresOf, isCheckDue } from "../rules/heat.js";
-import { canGetWarm } from "../rules/places.js";
 import { coarsen, isFresh, readingFrom } from "../rules/weather.js";
 import { withTimeout } from "../utils/tasks.js";
 import { callBackend } from "./services/backendApi.js";
@@ -13,7 +12,7 @@ import {
   selectNeedsWeather,
   selectWarmPlaces,
 } from "./slices/heat.slice.js";
-import { selectPlaceKind } from "./slices/places.slice.js";
+import { selectIsWarmPlace } from "./slices/places.slice.js";
 import { saveSettings, selectSettings } from "./slices/settings.slice.js";
 
 export const LOCATION_TIMEOUT_MS = 10_000;
@@ -66,7 +65,8 @@ export const checkHeat =
     const id = device.newId();
     const isCurrent = () => selectHeat(getState()).runningCheck === id;
     dispatch(heatCheckStarted(id));
-    const { position, problem } = await locate(device.location);
+    const hasServer = selectSettings(getState()).serverUrl ?? device.defaultServerUrl;
+    const { position, problem } = hasServer ? await locate(device.location) : { problem: "noServer" };
     if (!isCurrent()) return;
     // The id keeps this call from joining an older one that still waits on another server.
     const found = position ? await askServer(dispatch, { ...position, id }, clock) : { problem };
@@ -107,7 +107,7 @@ export const turnOffHeatCheck = () => switchOff(false);
 /** True the one time that storing something in this place should bring up the offer. */
 export const claimHeatOffer = (storage) => async (dispatch, getState) => {
   const { heatCheck, heatOffered } = selectSettings(getState());
-  if (heatCheck || heatOffered || !canGetWarm({ kind: selectPlaceKind(getState(), storage) })) return false;
+  if (heatCheck || heatOffered || !selectIsWarmPlace(getState(), storage)) return false;
   await dispatch(saveSettings({ heatOffered: true }));
   return true;
 };

@@ -1,5 +1,4 @@
-import { kindFromWords, placeId, placeKeyOf } from "../rules/places.js";
-import { RECORD_TYPES } from "../rules/recordTypes.js";
+import { kindFromWords, placeId, placeKeyOf, placeNameProblem } from "../rules/places.js";
 import { Refusal } from "../utils/refusal.js";
 import { nameKey } from "../utils/text.js";
 import { editProducts } from "./productActions.js";
@@ -9,7 +8,7 @@ import { write } from "./write.js";
 
 const checkedName = (typed) => {
   const name = typed.trim();
-  const problem = nameKey(name) ? RECORD_TYPES.place.name.problem(name) : { key: "heat.place.nameMissing" };
+  const problem = placeNameProblem(name);
   if (problem) throw new Refusal(problem.key, problem.values);
   return name;
 };

@@ -51,3 +51,6 @@ export const selectNoReadingReason = (state) => {
   if (runningCheck) return "checking";
   return problem ?? (reading ? "stale" : "checking");
 };
+
+/** A check in this launch found location denied and switched itself off, which must not pass unnoticed. */
+export const selectWasJustDenied = (state) => selectHeat(state).problem === "denied" && !selectIsHintHidden(state);

@@ -1,5 +1,5 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { kindOf, placeKeyOf, placesOf } from "../../rules/places.js";
+import { canGetWarm, kindOf, placeKeyOf, placesOf } from "../../rules/places.js";
 import { nameKey } from "../../utils/text.js";
 import { selectActiveProducts } from "./products.slice.js";
 
@@ -13,6 +13,8 @@ export const selectPlace = (state, name) => {
 };
 
 export const selectPlaceKind = (state, name) => kindOf(name, selectCorrections(state));
+
+export const selectIsWarmPlace = (state, name) => canGetWarm({ kind: selectPlaceKind(state, name) });
 
 export const selectUnplacedProducts = createSelector([selectActiveProducts], (products) =>
   products.filter((product) => !placeKeyOf(product))
