@@ -36,8 +36,14 @@ export const groupForDay = ({ day, counts, habit, lastCounts, products, summarie
   return { usual, neglected, rest };
 };
 
-/** The names that more than one product has, so that a row knows to show its shade. */
+/** The names that stand for more than one brand or shade, so that a row knows to say which it is. */
 export const sharedNames = (products) => {
-  const seen = new Set();
-  return new Set(products.map(({ name }) => name).filter((name) => seen.has(name) || !seen.add(name)));
+  const firsts = new Map();
+  const shared = new Set();
+  for (const product of products) {
+    const first = firsts.get(product.name);
+    if (!first) firsts.set(product.name, product);
+    else if (first.shade !== product.shade || first.brand !== product.brand) shared.add(product.name);
+  }
+  return shared;
 };

@@ -1,6 +1,6 @@
 import fc from "fast-check";
 import { addDays } from "../utils/days";
-import { costCurve, goalProgress, goalTarget, reachesGoal, topUp, usesPerWeek } from "./uses";
+import { costCurve, goalProgress, goalTarget, parseGoal, reachesGoal, topUp, usesPerWeek } from "./uses";
 
 test("a target cost is reached with the first use that brings the cost down to it", () => {
   expect(goalProgress({ priceMinor: 2700, goalCostMinor: 50 }, 36)).toEqual({ target: 54, left: 18, share: 36 / 54 });
@@ -40,4 +40,17 @@ test("the cost curve falls from corner to corner", () => {
     })
   );
   expect(costCurve([["2026-01-01", 1]])).toEqual([]);
+});
+
+test.each([
+  ["uses", " 54 ", { fields: { goalUses: 54, goalCostMinor: null } }],
+  ["cost", "0,50", { fields: { goalUses: null, goalCostMinor: 50 } }],
+  ["uses", "", { problem: { key: "problems.required" } }],
+  ["uses", "0", { problem: { key: "problems.wholeNumber" } }],
+  ["uses", "1e3", { problem: { key: "problems.wholeNumber" } }],
+  ["cost", "abc", { problem: { key: "problems.price" } }],
+  ["cost", "0", { problem: { key: "uses.goal.costOutOfRange" } }],
+  ["cost", "27", { problem: { key: "uses.goal.costOutOfRange" } }],
+])("a goal of %s typed as %j", (kind, text, outcome) => {
+  expect(parseGoal(kind, text, { priceMinor: 2700, currency: "USD" })).toMatchObject(outcome);
 });

@@ -15,14 +15,19 @@ import { ProductLine } from "../product/ProductLine";
  */
 export const TickRow = ({ product, photo, count, showsShade, detail, note, onAdd, onRemove }) => {
   const { t } = useTranslation();
-  const { name, shade, shadeColor } = product;
+  const { name, brand, shade } = product;
   const isUsed = count > 0;
   return (
     <View style={[styles.row, isUsed && styles.used]}>
       <Touchable
         role="checkbox"
         aria-checked={isUsed}
-        label={[count > 1 ? t("uses.today.timesUsed", { name, count }) : name, showsShade && shade, detail, note]
+        label={[
+          count > 1 ? t("uses.today.timesUsed", { name, count }) : name,
+          ...(showsShade ? [brand, shade] : []),
+          detail,
+          note,
+        ]
           .filter(Boolean)
           .join(", ")}
         accessibilityHint={count > 1 ? t("uses.today.takesOneOff") : undefined}
@@ -33,7 +38,7 @@ export const TickRow = ({ product, photo, count, showsShade, detail, note, onAdd
         <Thumbnail product={product} photo={photo} size={sizes.smallThumb} style={styles.photo} />
         <View style={styles.words}>
           <Text variant="strong">{name}</Text>
-          {showsShade && <ProductLine product={shade ? { shade, shadeColor } : product} />}
+          {showsShade && <ProductLine product={product} />}
           <Text variant="small" muted>
             {detail}
           </Text>

@@ -10,6 +10,8 @@ import { selectProduct } from "../../store/slices/products.slice";
 import { selectUseCount, selectUseCountOn } from "../../store/slices/uses.slice";
 import { daysBetween } from "../../utils/days";
 
+const NOTES = { archived: "common.statuses.archived", unopened: "common.freshness.unopened" };
+
 const Row = ({ productId, day, showsShade, isPick, idleSince, onAdd, onRemove }) => {
   const { t } = useTranslation();
   const usageText = useUsageText();
@@ -20,7 +22,7 @@ const Row = ({ productId, day, showsShade, isPick, idleSince, onAdd, onRemove })
   const count = useSelector((state) => selectUseCountOn(state, productId, day));
   if (!product) return null;
 
-  const isFinished = !isActive(product);
+  const note = NOTES[product.status] ?? (isPick && "uses.today.inRotation");
   return (
     <TickRow
       product={product}
@@ -32,8 +34,8 @@ const Row = ({ productId, day, showsShade, isPick, idleSince, onAdd, onRemove })
           ? t("uses.lastUsedDaysAgo", { count: daysBetween(idleSince, today) })
           : usageText(product, total)
       }
-      note={isFinished ? t("uses.finished") : isPick ? t("uses.today.inRotation") : null}
-      onAdd={isFinished ? null : () => onAdd(productId, day)}
+      note={note && t(note)}
+      onAdd={isActive(product) ? () => onAdd(productId, day) : null}
       onRemove={() => onRemove(product, day)}
     />
   );

@@ -19,9 +19,8 @@ export const UseRow = ({ use, name }) => {
 
   const day = format.day(use.day);
   const loggedOn = dayOf(use.usedAt);
-  const clock = format.time(use.usedAt);
-  const time =
-    loggedOn === use.day ? clock : t("uses.history.dayAndTime", { day: format.day(loggedOn, "short"), time: clock });
+  const time = format.time(use.usedAt);
+  const origin = loggedOn === use.day ? use.source : `${use.source}On`;
 
   const changeDay = async () => {
     const chosen = await ask.custom(DayDialog, { title: t("uses.history.changeDay"), value: use.day, max: today });
@@ -33,7 +32,7 @@ export const UseRow = ({ use, name }) => {
   return (
     <Row
       title={day}
-      subtitle={t(`uses.history.${use.source}`, { time })}
+      subtitle={t(`uses.history.${origin}`, { time, day: format.day(loggedOn, "short") })}
       actions={
         <>
           <IconButton
