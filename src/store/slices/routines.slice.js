@@ -43,10 +43,7 @@ export const completeRoutine = (slot, day) => async (dispatch, getState) => {
   return dispatch(logUses(usesFor(getState(), slot, day), day));
 };
 
-/** The uses that a routine's present steps have logged on a day. */
-export const readRoutineUses =
-  (slot, day) =>
-  async (_, getState, { db }) => {
-    const ids = usesFor(getState(), slot, day).map(({ id }) => id);
-    return (await db.read((tx) => tx.get("useLog", ids))).filter(({ deletedAt }) => deletedAt == null);
-  };
+export const readLoggedUses =
+  (ids) =>
+  async (_, __, { db }) =>
+    (await db.read((tx) => tx.get("useLog", ids))).filter(({ deletedAt }) => deletedAt == null);
