@@ -56,15 +56,18 @@ export const Shades = ({ route, navigation }) => {
     <Screen
       title={t("shades.title")}
       scroll={false}
+      footer={
+        !target &&
+        shown.length > 0 && (
+          <Text variant="small" muted centered>
+            {t("shades.prompt", { count: shown.length })}
+          </Text>
+        )
+      }
       top={(colored.length > MOST_WITHOUT_SEARCH || !!typed) && <SearchBox value={typed} onChangeText={setTyped} />}
     >
       <Column style={styles.filters}>
         <ShadeFilters groups={groups} isMixed={isMixed} value={group} onChange={setGroup} />
-        {!target && shown.length > 0 && (
-          <Text variant="small" muted>
-            {t("shades.prompt", { count: shown.length })}
-          </Text>
-        )}
       </Column>
       {shown.length > 0 ? (
         <SwatchGrid products={shown} selectedId={selectedId} onSelect={setSelectedId} />

@@ -20,9 +20,8 @@ export const ClosestShades = ({ target, among, onOpen, onClose }) => {
   return (
     <View style={styles.panel}>
       <Column style={styles.top}>
-        <Swatch color={target.shadeColor} size={sizes.target} />
         <Touchable label={t("shades.open", { name: target.name })} onPress={() => onOpen(target)} style={styles.words}>
-          <Text variant="subheading" numberOfLines={1}>
+          <Text variant="subheading" numberOfLines={2}>
             {t("shades.closeTo", { shade: target.shade ?? target.name })}
           </Text>
           <Text variant="small" color={colors.accent} numberOfLines={1} style={styles.link}>
@@ -53,7 +52,7 @@ export const ClosestShades = ({ target, among, onOpen, onClose }) => {
 
 const styles = StyleSheet.create({
   panel: {
-    maxHeight: "42%",
+    maxHeight: "44%",
     paddingTop: space.md,
     borderTopLeftRadius: radii.header,
     borderTopRightRadius: radii.header,
