@@ -1,0 +1,6 @@
+import { runNodeTests } from "./nodeTests.js";
+import { ensureInstalled, ensureWebBuild } from "./run.js";
+
+ensureInstalled();
+ensureWebBuild();
+runNodeTests(["e2e"]);

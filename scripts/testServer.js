@@ -1,0 +1,3 @@
+import { runNodeTests } from "./nodeTests.js";
+
+runNodeTests(["server", "test/sync"]);
