@@ -7,6 +7,7 @@ import { colors } from "../data/theme";
 import { Collection } from "../screens/Collection";
 import { linking, ROUTES } from "./routes";
 import { RouteScreen } from "./RouteScreen";
+import { stackProps } from "./stackProps";
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
@@ -31,7 +32,7 @@ export const Stack = ({ initialState }) => {
       documentTitle={{ formatter: () => t("common.appName") }}
       onReady={() => setReady(true)}
     >
-      <Navigator screenOptions={{ headerShown: false }}>
+      <Navigator {...stackProps}>
         {Object.entries(ROUTES).map(([name, { animation }]) => (
           <Screen
             key={name}

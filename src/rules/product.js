@@ -2,6 +2,8 @@ import { BLANK, recordProblems } from "./recordTypes.js";
 
 export const TRASH_DAYS = 30;
 
+export const purgeTimeOf = ({ deletedAt }) => deletedAt + TRASH_DAYS * 86_400_000;
+
 export const isActive = (product) => !product.deletedAt && product.status !== "archived";
 
 export const isArchived = (product) => !product.deletedAt && product.status === "archived";

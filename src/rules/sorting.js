@@ -30,6 +30,7 @@ const ORDERS = {
 };
 
 export const SORTS = Object.keys(ORDERS);
+export const SORTS_BY_USE = ["costPerUse", "uses", "lastUsed"];
 
 /** Reorders products that are in name order already, so that ties stay alphabetical. */
 export const sortProducts = (productsByName, sort, summaries) => ORDERS[sort](productsByName, summaries);

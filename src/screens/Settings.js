@@ -7,6 +7,7 @@ import { ExportSettings } from "./settings/ExportSettings";
 import { HeatSettings } from "./settings/HeatSettings";
 import { LanguageSettings } from "./settings/LanguageSettings";
 import { PlanSettings } from "./settings/PlanSettings";
+import { ServerSettings } from "./settings/ServerSettings";
 import { SyncSettings } from "./settings/SyncSettings";
 
 export const Settings = () => {
@@ -18,6 +19,7 @@ export const Settings = () => {
       <ExportSettings />
       <BackupSettings />
       <SyncSettings />
+      <ServerSettings />
       <LanguageSettings />
       <Section title={t("common.settings.about")}>
         <Text variant="small" muted>

@@ -1,9 +1,7 @@
-import { productChanges, TRASH_DAYS } from "../rules/product.js";
+import { productChanges, purgeTimeOf } from "../rules/product.js";
 import { dayOf } from "../utils/days.js";
 import { selectActiveCount, selectDeletedProducts } from "./slices/products.slice.js";
 import { write } from "./write.js";
-
-const DAY_MS = 86_400_000;
 
 const editStored = async (tx, ids, changeFor) => {
   const edits = [];
@@ -51,12 +49,20 @@ export const undeleteProducts = (ids) => editProducts(ids, (_, now) => ({ delete
 export const purgeProducts =
   (ids) =>
   (dispatch, _, { db }) =>
-    dispatch(write((tx) => db.collection.eraseProducts(tx, ids)));
+    dispatch(
+      write(async (tx) => {
+        // Sync may have brought one back since it was chosen.
+        const deleted = (await tx.get("product", ids)).filter(({ deletedAt }) => deletedAt);
+        await db.collection.eraseProducts(
+          tx,
+          deleted.map(({ id }) => id)
+        );
+      })
+    );
 
 export const purgeExpired =
   () =>
   async (dispatch, getState, { clock }) => {
-    const cutoff = clock.now() - TRASH_DAYS * DAY_MS;
-    const expired = selectDeletedProducts(getState()).filter(({ deletedAt }) => deletedAt <= cutoff);
+    const expired = selectDeletedProducts(getState()).filter((product) => purgeTimeOf(product) <= clock.now());
     if (expired.length > 0) await dispatch(purgeProducts(expired.map(({ id }) => id)));
   };

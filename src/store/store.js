@@ -2,6 +2,7 @@ import { combineSlices, configureStore, createListenerMiddleware } from "@reduxj
 import { backendApi } from "./services/backendApi.js";
 import { appSlice, refreshToday } from "./slices/app.slice.js";
 import { backupsSlice } from "./slices/backups.slice.js";
+import { browseSlice } from "./slices/browse.slice.js";
 import { heatSlice } from "./slices/heat.slice.js";
 import { noticesSlice } from "./slices/notices.slice.js";
 import { ENTITLEMENT_KEY, planKnown, planSlice } from "./slices/plan.slice.js";
@@ -16,6 +17,7 @@ const reducer = combineSlices(
   settingsSlice,
   planSlice,
   recordsSlice,
+  browseSlice,
   usesSlice,
   heatSlice,
   remindersSlice,

@@ -6,9 +6,8 @@ import { textScale } from "../controls/textScale";
 import { Touchable } from "../controls/Touchable";
 import { Column } from "../layout/Column";
 
-/** Floats above the dock or a pinned button, so that it never takes a tap meant for them. */
-export const Toast = ({ message, actions = [], failed, onAction }) => (
-  <Column style={[styles.place, { bottom: useSafeAreaInsets().bottom + sizes.dock * Math.sqrt(textScale) + space.sm }]}>
+export const Toast = ({ message, actions = [], failed, above, onAction }) => (
+  <Column style={[styles.place, { bottom: useSafeAreaInsets().bottom + above + space.md }]}>
     <View role={failed ? "alert" : "status"} style={[styles.toast, failed && styles.failed]}>
       <Text variant="small" color={colors.onInk} style={styles.message}>
         {message}

@@ -1,6 +1,7 @@
 import { createContext, useContext, useEffect, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { Toast } from "./Toast";
+import { RaiseToastContext } from "./ToastFloor";
 
 const PLAIN_MS = 4000;
 const WITH_ACTION_MS = 8000;
@@ -12,6 +13,7 @@ export const useToast = () => useContext(ToastContext);
 
 export const Toasts = ({ children }) => {
   const [toast, setToast] = useState(null);
+  const [floor, setFloor] = useState(null);
 
   useEffect(() => {
     if (!toast) return;
@@ -27,8 +29,8 @@ export const Toasts = ({ children }) => {
 
   return (
     <ToastContext value={setToast}>
-      {children}
-      {toast && <Toast {...toast} onAction={act} />}
+      <RaiseToastContext value={setFloor}>{children}</RaiseToastContext>
+      {toast && <Toast {...toast} above={floor?.height ?? 0} onAction={act} />}
     </ToastContext>
   );
 };

@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, space } from "../../data/theme";
+import { ToastFloor } from "../feedback/ToastFloor";
 import { Column } from "./Column";
 
 /** The pale page, clear of the keyboard and the home bar, with an optional pinned `footer`. */
@@ -9,7 +10,11 @@ export const Page = ({ footer, children }) => {
   return (
     <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.page}>
       <View style={styles.body}>{children}</View>
-      {footer && <Column style={styles.footer}>{footer}</Column>}
+      {footer && (
+        <ToastFloor>
+          <Column style={styles.footer}>{footer}</Column>
+        </ToastFloor>
+      )}
       <View style={{ height: bottom }} />
     </KeyboardAvoidingView>
   );

@@ -9,10 +9,13 @@ export const useUndoable = () => {
   const attempt = useAttempt();
   const toast = useToast();
   return useCallback(
-    async (thunk, describe) => {
+    async (thunk, describe, otherActions = []) => {
       const { ok, value } = await attempt(thunk);
       if (ok)
-        toast({ message: describe(value), actions: [{ title: t("common.undo"), onPress: () => attempt(value.undo) }] });
+        toast({
+          message: describe(value),
+          actions: [...otherActions, { title: t("common.undo"), onPress: () => attempt(value.undo) }],
+        });
       return ok;
     },
     [attempt, toast, t]

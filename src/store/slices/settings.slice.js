@@ -13,6 +13,9 @@ const DEFAULTS = {
   lastCategory: null,
   lastCurrency: null,
   heatCheck: false,
+  heatOffered: false,
+  heatHiddenOn: null,
+  locationDenied: false,
   syncEnabled: false,
 };
 

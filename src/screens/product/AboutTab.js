@@ -1,0 +1,98 @@
+import { useNavigation } from "@react-navigation/native";
+import { useTranslation } from "react-i18next";
+import { useDispatch } from "react-redux";
+import { useFormat } from "../../components/app/useFormat";
+import { Button } from "../../components/controls/Button";
+import { Row } from "../../components/controls/Row";
+import { Text } from "../../components/controls/Text";
+import { useAsk } from "../../components/feedback/Dialogs";
+import { SideBySide } from "../../components/layout/SideBySide";
+import { FactTable } from "../../components/product/FactTable";
+import { RECORD_TYPES } from "../../rules/recordTypes";
+import { updateProduct } from "../../store/productActions";
+import { useAddProduct } from "../hooks/useAddProduct";
+import { useProductActions } from "../hooks/useProductActions";
+import { RatingSection } from "./RatingSection";
+
+const factsOf = (t, format, product) => {
+  const { category, type, priceMinor, currency, size, sizeUnit, purchaseDate, openedAt, paoMonths, barcode } = product;
+  const isPriced = priceMinor !== null;
+  return [
+    [t("common.fields.category"), t(`common.categories.${category}`)],
+    [t("common.fields.type"), type && t(`common.types.${type}`)],
+    [t("common.fields.priceMinor"), isPriced && format.money(priceMinor, currency)],
+    [t("common.fields.size"), size && `${format.number(size, 3)} ${sizeUnit ?? ""}`.trim()],
+    [t("catalogue.detail.pricePer", { unit: sizeUnit }), isPriced && size && sizeUnit && format.pricePerUnit(product)],
+    [t("common.fields.purchaseDate"), purchaseDate && format.day(purchaseDate)],
+    [t("common.fields.openedAt"), openedAt && format.day(openedAt)],
+    [t("catalogue.detail.pao"), paoMonths && t("common.months", { count: paoMonths })],
+    [t("common.fields.barcode"), barcode],
+  ];
+};
+
+export const AboutTab = ({ product }) => {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const dispatch = useDispatch();
+  const ask = useAsk();
+  const addProduct = useAddProduct();
+  const { open } = useProductActions();
+  const { id, notes, storage, status, shadeColor } = product;
+
+  const editNotes = () =>
+    ask.prompt({
+      title: product.name,
+      label: t("common.fields.notes"),
+      value: notes,
+      multiline: true,
+      validate: RECORD_TYPES.product.notes.problem,
+      save: (text) => dispatch(updateProduct(id, { notes: text || null })),
+    });
+
+  return (
+    <>
+      {status === "unopened" && (
+        <Button kind="blush" icon="package-variant" title={t("catalogue.markOpened")} onPress={() => open([id])} />
+      )}
+      <SideBySide>
+        <Button
+          compact
+          kind="quiet"
+          title={t("catalogue.detail.anotherShade")}
+          onPress={() => addProduct({ shadeOf: id })}
+        />
+        <Button
+          compact
+          kind="quiet"
+          title={t("catalogue.detail.boughtAgain")}
+          onPress={() => addProduct({ againOf: id })}
+        />
+      </SideBySide>
+      <Row
+        icon="note-text-outline"
+        title={t(notes ? "common.fields.notes" : "catalogue.detail.addNote")}
+        onPress={editNotes}
+      >
+        {!!notes && <Text variant="small">{notes}</Text>}
+      </Row>
+      {!!storage && (
+        <Row
+          icon="dresser-outline"
+          title={storage}
+          subtitle={t("common.fields.storage")}
+          onPress={status === "archived" ? undefined : () => navigation.push("Place", { name: storage })}
+        />
+      )}
+      <FactTable facts={factsOf(t, format, product)} />
+      {!!shadeColor && status !== "archived" && (
+        <Row
+          icon="palette-outline"
+          title={t("shades.compare")}
+          onPress={() => navigation.push("Shades", { productId: id })}
+        />
+      )}
+      <RatingSection product={product} />
+    </>
+  );
+};
