@@ -104,7 +104,6 @@ export const pushRecords = (db, caller, { since, records }, { now, limits }) => 
     const draft = createDraft(account, current, limits);
 
     const outcomes = [];
-    let madeVersions = false;
     for (const item of pushed) {
       if (item.refusal) {
         outcomes.push(item);
@@ -117,8 +116,7 @@ export const pushRecords = (db, caller, { since, records }, { now, limits }) => 
       const writes = [winner !== stored && winner, isNewVersion && version].filter(Boolean);
       if (draft.hasRoomFor(writes)) {
         writes.forEach(draft.add);
-        madeVersions ||= isNewVersion;
-        outcomes.push({ accepted, winner });
+        outcomes.push({ accepted, winner, version: isNewVersion ? version : null });
       } else outcomes.push({ refusal: { reason: "accountFull" } });
     }
 
@@ -136,8 +134,10 @@ export const pushRecords = (db, caller, { since, records }, { now, limits }) => 
       if (!accepted) return { status: "superseded", record: describe(winner, mediaIds) };
       return { status: "stored", updatedAt: winner.updatedAt, hasMedia: mediaFlag(winner, mediaIds) };
     });
+    // They come with the answer, so that a device never gives up an edit without holding its version.
+    const versions = outcomes.flatMap(({ version }) => (version ? describe(version) : []));
     // A device that was up to date need not download what it has just sent.
-    const more = position < account.counter || Boolean(madeVersions);
-    return { results, cursor: cursorAt(after, more ? position : after.counter), more };
+    const more = position < account.counter;
+    return { results, versions, cursor: cursorAt(after, more ? position : after.counter), more };
   });
 };

@@ -1,1 +1,30 @@
-export const SyncConflict = () => null;
+import { useTranslation } from "react-i18next";
+import { useSelector } from "react-redux";
+import { Banner } from "../../components/feedback/Banner";
+import { useAsk } from "../../components/feedback/Dialogs";
+import { VersionSheet } from "../../components/sync/VersionSheet";
+import { selectLosingVersion, settleVersion } from "../../store/sync/versions";
+import { useUndoable } from "../hooks/useUndoable";
+
+export const SyncConflict = ({ product }) => {
+  const { t } = useTranslation();
+  const ask = useAsk();
+  const undoable = useUndoable();
+  const version = useSelector((state) => selectLosingVersion(state, product));
+  if (!version) return null;
+
+  const compare = async () => {
+    const choice = await ask.custom(VersionSheet, { product, version });
+    if (choice) await undoable(settleVersion(version, choice), () => t(`sync.conflict.settled.${choice}`));
+  };
+
+  return (
+    <Banner
+      tone="warn"
+      icon="call-split"
+      title={t("sync.conflict.title")}
+      message={t("sync.conflict.message")}
+      onPress={compare}
+    />
+  );
+};

@@ -2,12 +2,14 @@ import { createSlice } from "@reduxjs/toolkit";
 import { selectAllows } from "./plan.slice.js";
 import { selectSettings } from "./settings.slice.js";
 
+export const SIGNED_OUT = "sync.problem.signedOut";
+
 export const syncSlice = createSlice({
   name: "sync",
   initialState: {
     loaded: false,
     providers: [],
-    // `{ provider, account, serverUrl }`. Its token stays in secure storage.
+    // `{ provider, account }`. Its token stays in secure storage.
     session: null,
     boundAccount: null,
     cloudDeleted: false,
@@ -26,6 +28,9 @@ export const syncSlice = createSlice({
 export const { syncChanged } = syncSlice.actions;
 
 export const selectSync = (state) => state.sync;
+
+/** A session that the server has turned down is kept and tried again later, but does not count meanwhile. */
+export const selectIsSignedIn = ({ sync }) => Boolean(sync.session) && sync.problem !== SIGNED_OUT;
 
 /** Why sync must ask before it uploads: "otherAccount", "cloudDeleted" or null. */
 export const selectSyncQuestion = ({ sync: { session, boundAccount, cloudDeleted } }) => {

@@ -19,8 +19,8 @@ const expectShape = (isRight) => {
   if (!isRight) throw new Refusal("sync.problem.server");
 };
 
-/** `sentStamps` marks the records as winners over a push: it maps each one's key to the stamp that was sent. */
-const receive = async (tx, db, records, sentStamps) => {
+/** `sentStamps` holds the stamp of each pushed record that lost. Gives whether the pull must start again. */
+const receive = async (tx, db, records, sentStamps = new Map()) => {
   const state = await db.sync.loadState(tx);
   const spared = new Set(state.spared);
   let { restart } = state;
@@ -32,7 +32,7 @@ const receive = async (tx, db, records, sentStamps) => {
     const taken = [];
     for (const wire of groups.get(type)) {
       const [local, remote] = [locals[wire.id], fromWire(wire)];
-      const lost = Boolean(sentStamps) && sentStamps.get(`${type}/${wire.id}`) === local?.updatedAt;
+      const lost = Boolean(local) && sentStamps.get(`${type}/${wire.id}`) === local.updatedAt;
       if (recordProblems(type, remote)) {
         // Written by a newer app. Left waiting, the record that lost to it would be sent without end.
         if (lost) await db.sync.markRefused(tx, { ...local, type }, "unreadable");
@@ -89,11 +89,13 @@ const nextPush = async (tx, db) => {
   return firstPushOf(records);
 };
 
+const isClamped = ({ sent, result }) => result.updatedAt !== sent.updatedAt;
+
 const acknowledge = async (tx, db, type, answers) => {
   const stamps = answers.map(({ sent, result }) => [sent.id, result.updatedAt]);
   await db.sync.markSynced(tx, type, stamps);
 
-  const clamped = answers.filter(({ sent, result }) => result.updatedAt !== sent.updatedAt);
+  const clamped = answers.filter(isClamped);
   if (clamped.length > 0) {
     const sent = indexById(clamped.map((answer) => answer.sent));
     const unedited = (await tx.get(type, Object.keys(sent))).filter(
@@ -125,17 +127,16 @@ export const pushBatch =
     const [stored, superseded, refused] = ["stored", "superseded", "refused"].map((name) => byStatus.get(name) ?? []);
     expectShape(stored.length + superseded.length + refused.length === records.length);
 
+    const received = [...superseded.map(({ result }) => result.record), ...(reply.versions ?? [])];
+    const sentStamps = new Map(superseded.map(({ sent }) => [`${sent.type}/${sent.id}`, sent.updatedAt]));
+
     const store = async (tx) => {
       await db.sync.saveState(tx, { cursor: reply.cursor });
       for (const [type, group] of groupBy(stored, ({ sent }) => sent.type)) await acknowledge(tx, db, type, group);
       for (const { sent, result } of refused) await db.sync.markRefused(tx, sent, result.reason);
-      if (superseded.length === 0) return reply.more;
-      const sentStamps = new Map(superseded.map(({ sent }) => [`${sent.type}/${sent.id}`, sent.updatedAt]));
-      const winners = superseded.map(({ result }) => result.record);
-      return (await receive(tx, db, winners, sentStamps)) || reply.more;
+      return (await receive(tx, db, received, sentStamps)) || reply.more;
     };
-    const changesRecords =
-      superseded.length > 0 || stored.some(({ sent, result }) => sent.updatedAt !== result.updatedAt);
+    const changesRecords = received.length > 0 || stored.some(isClamped);
     return { count: records.length, mustPull: await dispatch(commit(store, changesRecords)) };
   };
 

@@ -6,12 +6,10 @@ import { createQueue } from "../../utils/tasks.js";
 import { callBackend } from "../services/backendApi.js";
 import { syncApi } from "../services/syncApi.js";
 import { selectSettings } from "../slices/settings.slice.js";
-import { syncChanged } from "../slices/sync.slice.js";
+import { SIGNED_OUT, syncChanged } from "../slices/sync.slice.js";
 
 const REFUSALS_SHOWN = 5;
 const PROBLEMS = { 0: "unreachable", 401: "signedOut", 403: "forbidden", 429: "busy" };
-
-export const SIGNED_OUT = "sync.problem.signedOut";
 
 /** Runs and account changes of one collection take turns: `queueOf(db)(job)`. */
 export const queueOf = oncePer(createQueue);
@@ -38,7 +36,8 @@ export const requireServer =
 export const loadSession =
   () =>
   async (_, getState, { device }) => {
-    const session = await device.identity.loadSession();
+    // Android cannot decrypt a session that came from another phone; signing in again replaces it.
+    const session = await device.identity.loadSession().catch(() => null);
     return session && session.serverUrl === serverUrlOf(getState(), device) ? session : null;
   };
 
@@ -47,9 +46,13 @@ export const refreshSyncStatus =
   async (dispatch, _, { db, device }) => {
     const [stored, providers] = await Promise.all([dispatch(loadSession()), device.identity.providers()]);
     const status = await db.read((tx) => db.sync.loadStatus(tx, REFUSALS_SHOWN));
-    const session = stored && { provider: stored.provider, account: stored.account, serverUrl: stored.serverUrl };
+    const session = stored && { provider: stored.provider, account: stored.account };
     dispatch(syncChanged({ ...status, providers, session, loaded: true }));
   };
+
+/** For a screen that is opening: a failure shows as the problem. */
+export const loadSyncStatus = () => (dispatch) =>
+  dispatch(refreshSyncStatus()).catch((error) => dispatch(syncChanged({ loaded: true, problem: problemOf(error) })));
 
 /** Trades an identity token for the server's own, and stores it. */
 export const openSession =

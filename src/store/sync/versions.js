@@ -1,16 +1,15 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { BLANK } from "../../rules/recordTypes.js";
-import { contentOf, joinedNotes } from "../../rules/sync.js";
+import { BLANK, recordProblems } from "../../rules/recordTypes.js";
+import { contentOf, differingFields, joinedNotes } from "../../rules/sync.js";
 import { groupBy } from "../../utils/collections.js";
 import { selectAll } from "../slices/records.slice.js";
 import { write } from "../write.js";
 
-const NONE = [];
-
-// A version can also come from a backup file, so its text is not trusted to be JSON.
+// A version can also come from a backup file, so its text is not trusted to be a product.
 const readVersion = (version) => {
   try {
-    return { ...version, content: contentOf("product", JSON.parse(version.content)) };
+    const content = contentOf("product", JSON.parse(version.content));
+    return recordProblems("product", { ...content, id: version.productId }) ? [] : { ...version, content };
   } catch {
     return [];
   }
@@ -23,8 +22,11 @@ const selectByProduct = createSelector([selectAll.productVersion], (versions) =>
   )
 );
 
-/** The versions of a product that lost a sync conflict, newest first, each with its `content` as fields. */
-export const selectLosingVersions = (state, productId) => selectByProduct(state).get(productId) ?? NONE;
+/** The newest version that lost a sync conflict and still differs from the product, with its `content` as fields. */
+export const selectLosingVersion = (state, product) =>
+  selectByProduct(state)
+    .get(product.id)
+    ?.find(({ content }) => differingFields(product, content).length > 0);
 
 const CHANGES = {
   current: () => null,
@@ -32,21 +34,28 @@ const CHANGES = {
   bothNotes: (product, content) => ({ notes: joinedNotes(product, content) ?? product.notes }),
 };
 
-/** `choice` is "current", "other" or "bothNotes". Gives a thunk that undoes it. */
+/** `choice` is "current", "other" or "bothNotes". Gives `{ undo }`. */
 export const settleVersion = (version, choice) => async (dispatch) => {
-  const { productId, id, editedAt } = version;
-  const reversal = await dispatch(
+  const { id, productId, editedAt, content } = version;
+  const editing = (work) =>
     write(async (tx) => {
       const [product] = await tx.get("product", [productId]);
-      const change = product?.name == null ? null : CHANGES[choice](product, version.content);
-      if (change) await tx.put("product", [{ id: productId, ...change }]);
+      // Another device may have purged it meanwhile.
+      return product?.name == null ? null : work(tx, product);
+    });
+
+  const reversal = await dispatch(
+    editing(async (tx, product) => {
+      const change = CHANGES[choice](product, content);
       await tx.erase("productVersion", [id]);
-      return change && Object.fromEntries(Object.keys(change).map((field) => [field, product[field]]));
+      if (!change) return null;
+      await tx.put("product", [{ id: productId, ...change }]);
+      return Object.fromEntries(Object.keys(change).map((field) => [field, product[field]]));
     })
   );
-  return write(async (tx) => {
+  const undo = editing(async (tx) => {
     if (reversal) await tx.put("product", [{ id: productId, ...reversal }]);
-    const content = JSON.stringify(version.content);
-    await tx.put("productVersion", [{ id, productId, editedAt, content, deletedAt: null }]);
+    await tx.put("productVersion", [{ id, productId, editedAt, content: JSON.stringify(content), deletedAt: null }]);
   });
+  return { undo };
 };

@@ -1,6 +1,6 @@
 import { appResumed } from "../slices/app.slice.js";
 import { recordsCommitted } from "../slices/records.slice.js";
-import { selectSyncQuestion, selectWantsSync } from "../slices/sync.slice.js";
+import { selectIsSignedIn, selectSync, selectSyncQuestion, selectWantsSync } from "../slices/sync.slice.js";
 import { syncNow } from "../sync/run.js";
 
 const AFTER_EDIT_MS = 2000;
@@ -9,11 +9,11 @@ const PASSING = ["unreachable", "busy", "server", "photos"].map((name) => `sync.
 
 const isEdit = (action) => recordsCommitted.match(action) && !action.meta.fromSync;
 
+const canSync = (state) => selectWantsSync(state) && selectIsSignedIn(state) && !selectSyncQuestion(state);
+
+// Before the status has loaded, the first run is what finds the session, and needs no second one.
 const hasBecomePossible = (state, before) =>
-  !selectWantsSync(before) ||
-  (Boolean(before.sync.loaded && state.sync.session) && !before.sync.session) ||
-  (before.sync.problem === "sync.problem.signedOut" && !state.sync.problem) ||
-  (Boolean(selectSyncQuestion(before)) && !selectSyncQuestion(state));
+  !selectWantsSync(before) || (selectSync(before).loaded && !canSync(before) && canSync(state));
 
 export const watchSync = (listen) =>
   listen({
