@@ -1,15 +1,10 @@
 // Three real apps and one real server, driven by a seed: edits, deletes, purges and restores, on clocks a day off, over
-// a network that loses, repeats and delays. The ledger notes what the users did, to say what must still be there.
+// a network that loses, repeats and delays.
 import assert from "node:assert/strict";
 import { photoPath } from "../../src/rules/photos.js";
-import { derivedId } from "../../src/rules/recordTypes.js";
-import { putOwnerPhotos } from "../../src/store/photoActions.js";
-import * as products from "../../src/store/productActions.js";
-import { selectPhotos } from "../../src/store/slices/photos.slice.js";
-import { selectAll } from "../../src/store/slices/records.slice.js";
-import { write } from "../../src/store/write.js";
 import { createClock } from "../world.js";
 import { createSyncDevice, LOST, newKey, settle, startSyncServer } from "./devices.js";
+import { checkNothingIsMissing, createLedger, userActions } from "./users.js";
 
 const DAY_MS = 86_400_000;
 const STEPS = 120;
@@ -27,84 +22,6 @@ const createRandom = (seed) => {
   return { below, newId, chance: (odds) => next() < odds, pick: (items) => items[below(items.length)] };
 };
 
-const createLedger = () => ({
-  products: new Set(),
-  // Each use, photo and typed note, mapped to its product.
-  uses: new Map(),
-  photos: new Map(),
-  notes: new Map(),
-  // Ids that a user deleted, and notes that a user saw and replaced.
-  dropped: new Set(),
-  purged: new Set(),
-});
-
-/** What a user can do on one device, each with its weight. */
-const userActions = (random, ledger) => {
-  const onProduct = (isDeleted, act) => async (device) => {
-    const product = random.pick(device.select(selectAll.product).filter(({ deletedAt }) => !!deletedAt === isDeleted));
-    if (product) await act(device, product);
-  };
-  const purgeWith = async (device, thunk) => {
-    const before = device.select(selectAll.product);
-    await device.dispatch(thunk);
-    before.filter(({ id }) => !device.product(id)).forEach(({ id }) => ledger.purged.add(id));
-  };
-
-  const addProduct = async (device) => ledger.products.add((await device.addProducts([{}]))[0].id);
-  const typeNote = onProduct(false, async (device, { id, notes }) => {
-    const note = `note ${random.newId()}`;
-    await device.dispatch(products.updateProduct(id, { notes: note }));
-    ledger.dropped.add(notes);
-    ledger.notes.set(note, id);
-  });
-  const move = onProduct(false, (device, { id }) =>
-    device.dispatch(products.moveProducts([id], `Box ${random.below(9)}`))
-  );
-  const logUse = onProduct(false, async (device, { id }) => ledger.uses.set((await device.addUse(id)).id, id));
-  const undoUse = async (device) => {
-    const use = random.pick(await device.live("useLog"));
-    if (!use) return;
-    await device.dispatch(write((tx) => tx.remove("useLog", [use.id])));
-    ledger.dropped.add(use.id);
-  };
-  const addPhoto = onProduct(false, async (device, { id }) => {
-    if (device.select(selectPhotos, id).length < 5) ledger.photos.set((await device.addPhoto(id)).id, id);
-  });
-  const removePhoto = onProduct(false, async (device, { id }) => {
-    const [first, ...rest] = device.select(selectPhotos, id);
-    if (!first) return;
-    await device.dispatch(write((tx) => putOwnerPhotos(tx, "product", id, rest)));
-    ledger.dropped.add(first.id);
-  });
-  const toggleTerm = (device) => {
-    const term = random.pick(["parfum", "paraben"]);
-    const deletedAt = random.chance(0.4) ? device.clock.now() : null;
-    return device.put("watchTerm", [{ id: derivedId("watchTerm", term), term, deletedAt }]);
-  };
-  const remove = onProduct(false, async (device, { id }) => {
-    await device.dispatch(products.deleteProducts([id]));
-    ledger.dropped.add(id);
-  });
-  const undelete = onProduct(true, (device, { id }) => device.dispatch(products.undeleteProducts([id])));
-  const purge = onProduct(true, (device, { id }) => purgeWith(device, products.purgeProducts([id])));
-  const purgeExpired = (device) => purgeWith(device, products.purgeExpired());
-
-  return [
-    [4, addProduct],
-    [8, typeNote],
-    [3, move],
-    [8, logUse],
-    [1, undoUse],
-    [4, addPhoto],
-    [1, removePhoto],
-    [2, toggleTerm],
-    [3, remove],
-    [2, undelete],
-    [2, purge],
-    [1, purgeExpired],
-  ];
-};
-
 const chooser = (random, weighted) => {
   const lots = weighted.flatMap(([weight, action]) => Array(weight).fill(action));
   return (device) => random.pick(lots)(device);
@@ -115,27 +32,6 @@ const dropUnownedFiles = async (device) => {
   const owned = new Set((await device.live("photo")).map(photoPath));
   const { contents } = device.device.files;
   for (const path of contents.keys()) if (path.startsWith("photos/") && !owned.has(path)) contents.delete(path);
-};
-
-const checkNothingIsMissing = (contents, ledger) => {
-  const liveIds = (type) => new Set(contents[type].filter(({ deletedAt }) => deletedAt === null).map(({ id }) => id));
-  const [products, uses, photos] = ["product", "useLog", "photo"].map(liveIds);
-  const mustStay = (entries) =>
-    [...entries].filter(([id, owner]) => !ledger.dropped.has(id) && !ledger.purged.has(owner));
-
-  for (const id of ledger.products) assert.ok(products.has(id) || ledger.dropped.has(id), `product ${id} is missing`);
-  for (const [id] of mustStay(ledger.uses)) assert.ok(uses.has(id), `use ${id} is missing`);
-  for (const [id] of mustStay(ledger.photos)) assert.ok(photos.has(id) && contents.files[id], `photo ${id} is missing`);
-
-  const text = JSON.stringify([contents.product, contents.productVersion]);
-  for (const [note, id] of mustStay(ledger.notes)) {
-    assert.ok(text.includes(note) || ledger.dropped.has(id), `${note} of product ${id} has vanished`);
-  }
-  const purged = new Set(contents.product.filter(({ name }) => name === null).map(({ id }) => id));
-  for (const record of [...contents.useLog, ...contents.photo, ...contents.productVersion]) {
-    const isLeftOver = record.deletedAt === null && purged.has(record.productId ?? record.ownerId);
-    assert.ok(!isLeftOver, `${record.id} outlived its purged product`);
-  }
 };
 
 /** Runs one seed and throws if the devices differ at the end or anything is missing. Gives counts of what happened. */
@@ -219,7 +115,8 @@ export const simulate = async (seed) => {
       assert.deepEqual([device.status().waiting, device.status().refusedCount], [0, 0]);
     }
     checkNothingIsMissing(expected, ledger);
-    return { ...counts, purges: ledger.purged.size, conflicts: expected.productVersion.length };
+    const { backupRestores, purged } = ledger;
+    return { ...counts, backupRestores, purges: purged.size, conflicts: expected.productVersion.length };
   } finally {
     await Promise.all([server.close(), ...devices.map(({ db }) => db.close())]);
   }
