@@ -22,6 +22,7 @@ export const fillCollection = async (world) => {
     kitItem: { productId, kitId: "travelKit", packed: false },
     wishItem: { name: "Gloss", priority: 1 },
     watchTerm: { term: "parfum" },
+    productVersion: { productId, content: "{}", editedAt: 1 },
     place: { name: "Van", kind: "car" },
   };
   for (const [type, record] of Object.entries(fields)) await world.put(type, [{ id: type, ...record }]);

@@ -6,15 +6,15 @@ import { write } from "./write.js";
 
 const PRODUCTS_PER_STEP = 1000;
 
-/** Gives `{ name, tables }`, or null when the user chooses no file. `onChosen` is called before the reading starts. */
+/** Gives `{ name, tables }`, or null when the user chooses no file. */
 export const chooseSheet =
-  (onChosen) =>
+  (onProgress) =>
   async (_, __, { device }) => {
     const file = await device.documents.choose();
     if (!file) return null;
     try {
       refuseLargeSheet(file.size);
-      onChosen?.();
+      onProgress?.(0);
       await breathe();
       return { name: file.name, tables: await readSheet(await file.read(0, file.size)) };
     } finally {

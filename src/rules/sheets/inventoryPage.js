@@ -44,7 +44,7 @@ const sortKey = oncePer(({ name, brand, shade }) => fold([name, brand, shade].jo
 const reviewDayText = (product, { t, format }) => {
   const day = reviewDayOf(product);
   if (day) return format.day(day);
-  return product.status === "unopened" ? t("sheets.page.notOpened") : NO_VALUE;
+  return product.status === "unopened" ? t("common.freshness.unopened") : NO_VALUE;
 };
 
 const row = (product, context) => {
@@ -69,7 +69,7 @@ const row = (product, context) => {
 };
 
 const tally = (products, { t, format }) =>
-  [t("sheets.page.products", { count: products.length }), format.totals(totalsByCurrency(products))]
+  [t("common.products", { count: products.length }), format.totals(totalsByCurrency(products))]
     .filter(Boolean)
     .join(" · ");
 
@@ -95,7 +95,7 @@ export const inventoryPage = (products, context) => {
   const active = products.filter(isActive);
   const byCategory = groupBy(active, ({ category }) => category);
   const sections = [
-    ...CATEGORIES.map((category) => [t(`catalogue.categories.${category}`), byCategory.get(category) ?? []]),
+    ...CATEGORIES.map((category) => [t(`common.categories.${category}`), byCategory.get(category) ?? []]),
     [t("sheets.page.archive"), products.filter(isArchived)],
   ];
   return html`<!doctype html>

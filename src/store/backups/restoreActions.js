@@ -50,21 +50,17 @@ export const openListedBackup =
 
 // Changed records are stamped as new edits and missing ones erased, so that sync carries the restore to other devices.
 const replaceRecords = async (tx, db, records, onProgress) => {
-  const steps = [];
+  const total = Object.values(records).reduce((sum, { length }) => sum + length, 1);
+  let done = 0;
   for (const type of TYPE_NAMES) {
     const { back, changed, gone } = restoreChanges(type, await db.backups.keptRecords(tx, type), records[type]);
-    for (const chunk of chunksOf(gone, RECORDS_PER_STEP))
-      steps.push(() =>
-        tx.erase(
-          type,
-          chunk.map(({ id }) => id)
-        )
-      );
-    for (const chunk of chunksOf([...back, ...changed], RECORDS_PER_STEP)) steps.push(() => tx.put(type, chunk));
-  }
-  for (const [index, step] of steps.entries()) {
-    await step();
-    onProgress((index + 1) / steps.length);
+    const erase = (ids) => (type === "product" ? db.collection.eraseProducts(tx, ids) : tx.erase(type, ids));
+    for (const chunk of chunksOf(gone, RECORDS_PER_STEP)) await erase(chunk.map(({ id }) => id));
+    done += records[type].length - back.length - changed.length;
+    for (const chunk of chunksOf([...back, ...changed], RECORDS_PER_STEP)) {
+      await tx.put(type, chunk);
+      onProgress((done += chunk.length) / total);
+    }
   }
 };
 
