@@ -1,6 +1,7 @@
 import { isAmong } from "./tables.js";
 
 const NOTICE = ["sourceId", "title", "reason", "firm", "reportDate", "terms", "firmTerms", "gtins"];
+const COMPARED = "notices.compared";
 const IDENTITY = "json_array(name, brand, barcode)";
 const PAIRS = "SELECT value ->> 0, value ->> 1 FROM json_each(?)";
 const HOLDS_A_KEY = `EXISTS (
@@ -18,17 +19,20 @@ export const saveNotices = (tx, notices) =>
     [JSON.stringify(notices.map((notice) => NOTICE.map((name) => notice[name])))]
   );
 
-export const countNotices = async (tx) =>
-  tx.first("SELECT count(*) AS total, count(*) - coalesce(sum(compared), 0) AS uncompared FROM notice");
+/** Notices up to position `compared` have met every product. The newest is at `last`. */
+export const noticeProgress = async (tx) => ({
+  ...(await tx.first("SELECT (SELECT count(*) FROM notice) AS total, (SELECT max(position) FROM notice) AS last")),
+  compared: (await tx.getMeta(COMPARED)) ?? 0,
+});
 
-/** The next notices past row `after`. With `keys`, only those that hold one of them. */
-export const noticesToCompare = (tx, { compared, after, limit, keys }) =>
+/** The next notices in a range of positions. With `keys`, only those that hold one of them. */
+export const noticesToCompare = (tx, { after, upTo, limit, keys }) =>
   objects(
     tx,
-    ["row", "sourceId", "terms", "firmTerms", "gtins"],
-    `(SELECT rowid AS row, * FROM notice WHERE compared = ? AND rowid > ? AND ${keys ? HOLDS_A_KEY : "true"}
-      ORDER BY rowid LIMIT ?)`,
-    [Number(compared), after, ...(keys ? [JSON.stringify(keys)] : []), limit]
+    ["position", "sourceId", "terms", "firmTerms", "gtins"],
+    `(SELECT position, sourceId, terms, firmTerms, gtins FROM notice
+      WHERE position > ? AND position <= ? AND ${keys ? HOLDS_A_KEY : "true"} ORDER BY position LIMIT ?)`,
+    [after, upTo, ...(keys ? [JSON.stringify(keys)] : []), limit]
   );
 
 /** Archived and recently deleted products count too, since they can come back. */
@@ -41,9 +45,12 @@ export const productsToCompare = (tx, { changedOnly }) =>
   );
 
 // A match that is found again stays seen.
-const replaceMatches = async (tx, scope, ids, matches) => {
+const replaceMatches = async (tx, scope, params, matches) => {
   const found = JSON.stringify(matches);
-  await tx.run(`DELETE FROM noticeMatch WHERE ${scope} AND (productId, sourceId) NOT IN (${PAIRS})`, [ids, found]);
+  await tx.run(`DELETE FROM noticeMatch WHERE ${scope} AND (productId, sourceId) NOT IN (${PAIRS})`, [
+    ...params,
+    found,
+  ]);
   await tx.run(
     `INSERT INTO noticeMatch (productId, sourceId, basis)
       SELECT value ->> 0, value ->> 1, value ->> 2 FROM json_each(?) WHERE true
@@ -52,21 +59,19 @@ const replaceMatches = async (tx, scope, ids, matches) => {
   );
 };
 
-/** `matches` are `[productId, sourceId, basis]`: all that these products have among the compared notices. */
-export const saveProductMatches = async (tx, products, matches) => {
-  const isCompared = "(SELECT compared FROM notice WHERE sourceId = noticeMatch.sourceId)";
-  const ids = JSON.stringify(products.map(({ id }) => id));
-  await replaceMatches(tx, `${isAmong("productId")} AND ${isCompared}`, ids, matches);
+/** `matches` are `[productId, sourceId, basis]`: all that these products have among the notices `upTo` a position. */
+export const saveProductMatches = async (tx, products, upTo, matches) => {
+  const scope = `${isAmong("productId")} AND (SELECT position FROM notice WHERE sourceId = noticeMatch.sourceId) <= ?`;
+  await replaceMatches(tx, scope, [JSON.stringify(products.map(({ id }) => id)), upTo], matches);
   await tx.run(`INSERT OR REPLACE INTO noticeProduct ${PAIRS}`, [
     JSON.stringify(products.map(({ id, current }) => [id, current])),
   ]);
 };
 
 /** `matches` are all that these notices have. */
-export const saveNoticeMatches = async (tx, sourceIds, matches) => {
-  const ids = JSON.stringify(sourceIds);
-  await replaceMatches(tx, isAmong("sourceId"), ids, matches);
-  await tx.run(`UPDATE notice SET compared = 1 WHERE ${isAmong("sourceId")}`, [ids]);
+export const saveNoticeMatches = async (tx, notices, matches) => {
+  await replaceMatches(tx, isAmong("sourceId"), [JSON.stringify(notices.map(({ sourceId }) => sourceId))], matches);
+  await tx.setMeta(COMPARED, notices.at(-1).position);
 };
 
 export const forgetErasedProducts = async (tx) => {

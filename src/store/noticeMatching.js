@@ -6,8 +6,8 @@ import { chunksOf, oncePer } from "../utils/collections.js";
 import { breathe, createQueue } from "../utils/tasks.js";
 import { noticesChanged } from "./slices/notices.slice.js";
 
-const SLICE = 250;
-const NOTICES_PER_WRITE = 2000;
+const SLICE = 400;
+const NOTICES_PER_PAGE = 4000;
 // With few keys SQLite rules out nearly every notice faster than it could hand them over.
 const MAX_FILTER_KEYS = 8;
 
@@ -22,31 +22,34 @@ const mapInSlices = async (items, transform) => {
   return slices.flat();
 };
 
-/** Compares products with the notices that are `compared` or not, and hands each page's matches to `onPage`. */
-const compare = async (db, products, compared, onPage) => {
+/** Compares products with the notices in a range of positions, and hands each page's matches to `onPage`. */
+const compare = async (db, products, { after, upTo, sift }, onPage) => {
+  if (after >= upTo) return;
   const { match, keys } = createNoticeMatcher(await mapInSlices(products, searchableProduct));
-  const query = { compared, limit: NOTICES_PER_WRITE, keys: compared && keys.length <= MAX_FILTER_KEYS ? keys : null };
-  const pageAfter = (after) => db.read((tx) => db.notices.noticesToCompare(tx, { ...query, after }));
+  const query = { upTo, limit: NOTICES_PER_PAGE, keys: sift && keys.length <= MAX_FILTER_KEYS ? keys : null };
+  const pageAfter = (position) => db.read((tx) => db.notices.noticesToCompare(tx, { ...query, after: position }));
   const matchesOf = (notice) => match(notice).map(([productId, basis]) => [productId, notice.sourceId, basis]);
-  for (let page = await pageAfter(0); page.length > 0; page = await pageAfter(page.at(-1).row)) {
-    await onPage((await mapInSlices(page, matchesOf)).flat(), page);
+  let page = await pageAfter(after);
+  while (page.length > 0) {
+    const [next, matches] = await Promise.all([pageAfter(page.at(-1).position), mapInSlices(page, matchesOf)]);
+    await onPage(matches.flat(), page);
+    page = next;
   }
 };
 
-const compareChangedProducts = async (db) => {
+const compareChangedProducts = async (db, { compared }) => {
   const products = await db.read((tx) => db.notices.productsToCompare(tx, { changedOnly: true }));
   if (products.length === 0) return;
   const pages = [];
-  await compare(db, products, true, (matches) => pages.push(matches));
-  await db.write((tx) => db.notices.saveProductMatches(tx, products, pages.flat()));
+  await compare(db, products, { after: 0, upTo: compared, sift: true }, (matches) => pages.push(matches));
+  await db.write((tx) => db.notices.saveProductMatches(tx, products, compared, pages.flat()));
 };
 
-const compareNewNotices = async (db) => {
+const compareNewNotices = async (db, { compared, last }) => {
   const products = await db.read((tx) => db.notices.productsToCompare(tx, { changedOnly: false }));
-  await compare(db, products, false, (matches, page) => {
-    const sourceIds = page.map(({ sourceId }) => sourceId);
-    return db.write((tx) => db.notices.saveNoticeMatches(tx, sourceIds, matches));
-  });
+  await compare(db, products, { after: compared, upTo: last }, (matches, notices) =>
+    db.write((tx) => db.notices.saveNoticeMatches(tx, notices, matches))
+  );
 };
 
 const publish = async (dispatch, db, state) =>
@@ -59,12 +62,12 @@ export const matchNotices =
     queueOf(db)(async () => {
       try {
         dispatch(noticesChanged({ matching: "working" }));
-        const { total, uncompared } = await db.read(db.notices.countNotices);
+        const { total, ...progress } = await db.read(db.notices.noticeProgress);
         if (total > 0) {
           await db.write(db.notices.forgetErasedProducts);
-          await compareChangedProducts(db);
+          await compareChangedProducts(db, progress);
         }
-        if (uncompared > 0) await compareNewNotices(db);
+        if (progress.last > progress.compared) await compareNewNotices(db, progress);
         await publish(dispatch, db, { total, matching: "done" });
         return true;
       } catch {

@@ -1,10 +1,10 @@
 export const notices = `
-  -- "compared" is 0 until a notice has met every product.
+  -- A changed notice is stored anew, so "position" always rises and one number says how far matching has come.
   CREATE TABLE notice (
-    sourceId TEXT PRIMARY KEY NOT NULL, title TEXT NOT NULL, reason TEXT, firm TEXT, reportDate TEXT NOT NULL,
-    terms TEXT NOT NULL, firmTerms TEXT NOT NULL, gtins TEXT NOT NULL, compared INTEGER NOT NULL DEFAULT 0
+    position INTEGER PRIMARY KEY AUTOINCREMENT, sourceId TEXT NOT NULL UNIQUE,
+    terms TEXT NOT NULL, firmTerms TEXT NOT NULL, gtins TEXT NOT NULL,
+    reportDate TEXT NOT NULL, title TEXT NOT NULL, reason TEXT, firm TEXT
   );
-  CREATE INDEX noticeByCompared ON notice (compared);
 
   -- The name, brand and barcode that each product had when it last met the notices.
   CREATE TABLE noticeProduct (productId TEXT PRIMARY KEY NOT NULL, identity TEXT NOT NULL) WITHOUT ROWID;
