@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radii, sizes, space } from "../../data/theme";
@@ -16,17 +16,17 @@ export const Gallery = ({ product, photos, height }) => {
   const { width } = useWindowDimensions();
   const pager = useRef(null);
   const [page, setPage] = useState(0);
-  const [openAt, setOpenAt] = useState(null);
+  const [viewer, setViewer] = useState({ isOpen: false, index: 0 });
+
+  // After the viewer has gone, since a browser scrolls back to the photo that opened it.
+  useEffect(() => {
+    if (!viewer.isOpen) pager.current?.scrollTo({ x: viewer.index * width, animated: false });
+  }, [viewer, width]);
 
   if (photos.length === 0) return <Photo product={product} style={[styles.drawing, { width: height, height }]} />;
 
   const hasDots = photos.length > 1;
   const frame = { width: width - 2 * SIDE_ROOM, height: height - (hasDots ? DOT + space.sm : 0) };
-
-  const closeAt = (index) => {
-    setOpenAt(null);
-    pager.current?.scrollTo({ x: index * width, animated: false });
-  };
 
   return (
     <View style={{ height }}>
@@ -43,7 +43,7 @@ export const Gallery = ({ product, photos, height }) => {
           <Touchable
             key={photo.id}
             label={t("photos.view", { number: index + 1, total: photos.length })}
-            onPress={() => setOpenAt(index)}
+            onPress={() => setViewer({ isOpen: true, index })}
             style={[styles.page, { width, height: frame.height }]}
           >
             <Photo
@@ -61,7 +61,14 @@ export const Gallery = ({ product, photos, height }) => {
           ))}
         </View>
       )}
-      {openAt != null && <PhotoViewer product={product} photos={photos} startAt={openAt} onClose={closeAt} />}
+      {viewer.isOpen && (
+        <PhotoViewer
+          product={product}
+          photos={photos}
+          startAt={viewer.index}
+          onClose={(index) => setViewer({ isOpen: false, index })}
+        />
+      )}
     </View>
   );
 };

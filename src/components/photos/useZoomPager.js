@@ -1,23 +1,50 @@
-import { useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { Gesture } from "react-native-gesture-handler";
 import { useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
 import { keepInFrame, readSwipe, TAP_ZOOM, UNZOOMED, zoomAt } from "../../rules/zoom";
+
+const TAP_SLOP = 24;
+
+/** `view` is where the picture is going, so that a drag during a glide carries on from the glide's end. */
+const useView = () => {
+  const view = useSharedValue(UNZOOMED);
+  const scale = useSharedValue(1);
+  const x = useSharedValue(0);
+  const y = useSharedValue(0);
+
+  const show = useCallback(
+    (next, glides) => {
+      "worklet";
+      view.set(next);
+      scale.set(glides ? withTiming(next.scale) : next.scale);
+      x.set(glides ? withTiming(next.x) : next.x);
+      y.set(glides ? withTiming(next.y) : next.y);
+    },
+    [view, scale, x, y]
+  );
+
+  const style = useAnimatedStyle(() => ({
+    transform: [{ translateX: x.get() }, { translateY: y.get() }, { scale: scale.get() }],
+  }));
+
+  return { view, show, style };
+};
 
 /**
  * One set of gestures for zooming and paging, so that the two never fight over a drag: it pans an enlarged picture,
  * and otherwise slides the pages and reports the swipe.
  */
 export const useZoomPager = ({ index, picture, frame, onSwipe }) => {
-  const view = useSharedValue(UNZOOMED);
+  const { view, show, style: zoomStyle } = useView();
   const page = useSharedValue(index);
   const isPaging = useSharedValue(false);
   const [isZoomed, setZoomed] = useState(false);
 
   useEffect(() => {
-    view.set(UNZOOMED);
+    show(UNZOOMED, false);
     page.set(withTiming(index));
-  }, [index, page, view]);
+  }, [index, page, show]);
 
   useAnimatedReaction(
     () => view.get().scale > 1,
@@ -26,12 +53,12 @@ export const useZoomPager = ({ index, picture, frame, onSwipe }) => {
 
   const toggleZoomAt = (focus) => {
     "worklet";
-    view.set(withTiming(view.get().scale > 1 ? UNZOOMED : zoomAt(UNZOOMED, TAP_ZOOM, focus, picture, frame)));
+    show(view.get().scale > 1 ? UNZOOMED : zoomAt(UNZOOMED, TAP_ZOOM, focus, picture, frame), true);
   };
 
   const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
     isPaging.set(false);
-    view.set(zoomAt(view.get(), view.get().scale * scaleChange, { x: focalX, y: focalY }, picture, frame));
+    show(zoomAt(view.get(), view.get().scale * scaleChange, { x: focalX, y: focalY }, picture, frame), false);
   });
 
   const pan = Gesture.Pan()
@@ -40,7 +67,7 @@ export const useZoomPager = ({ index, picture, frame, onSwipe }) => {
     .onChange(({ changeX, changeY, translationX }) => {
       const { scale, x, y } = view.get();
       if (isPaging.get()) page.set(index - translationX / frame.width);
-      else view.set(keepInFrame({ scale, x: x + changeX, y: y + changeY }, picture, frame));
+      else show(keepInFrame({ scale, x: x + changeX, y: y + changeY }, picture, frame), false);
     })
     .onEnd((event, finished) => {
       page.set(withTiming(index));
@@ -49,7 +76,7 @@ export const useZoomPager = ({ index, picture, frame, onSwipe }) => {
 
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
-    .maxDistance(24)
+    .maxDistance(TAP_SLOP)
     .onEnd(({ x, y }, finished) => finished && toggleZoomAt({ x, y }));
 
   return {
@@ -57,9 +84,6 @@ export const useZoomPager = ({ index, picture, frame, onSwipe }) => {
     toggleZoom: () => toggleZoomAt({ x: frame.width / 2, y: frame.height / 2 }),
     gesture: Gesture.Simultaneous(pinch, pan, doubleTap),
     pagesStyle: useAnimatedStyle(() => ({ transform: [{ translateX: -page.get() * frame.width }] })),
-    zoomStyle: useAnimatedStyle(() => {
-      const { scale, x, y } = view.get();
-      return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
-    }),
+    zoomStyle,
   };
 };

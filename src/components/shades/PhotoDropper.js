@@ -22,8 +22,9 @@ export const PhotoDropper = ({ photos, color, onPick }) => {
   });
 
   // A phone gives a location and a mouse an offset. A key gives neither, and means the centre.
-  const pick = ({ nativeEvent: { locationX, locationY, offsetX, offsetY, pointerType } = {} }) => {
-    const [x, y] = pointerType ? [offsetX, offsetY] : [locationX, locationY];
+  const pick = ({ nativeEvent }) => {
+    const x = nativeEvent.locationX ?? nativeEvent.offsetX;
+    const y = nativeEvent.locationY ?? nativeEvent.offsetY;
     const point = x == null ? { x: 0.5, y: 0.5 } : { x: x / size.width, y: y / size.height };
     setMark({ ...point, index });
     onPick(photo, point);
