@@ -1,9 +1,12 @@
+import { mockAndroidDialogDateChange } from "@react-native-community/datetimepicker/jest";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
 import { applyLocale } from "../src/components/app/language";
 import { connect } from "../src/db/connect";
 import { Shell } from "../src/navigation/Shell";
 import { loadDeferred } from "../src/navigation/useDeferred";
 import { saveSettings } from "../src/store/slices/settings.slice";
+import { dateAt } from "../src/utils/days";
 import { createWorld } from "./world";
 
 /** A world whose database goes through expo-sqlite, for a user who has passed onboarding. */
@@ -25,7 +28,8 @@ export const showApp = async (world, name, params) => {
 export const settle = (world) => act(() => world.db.read(() => new Promise((resolve) => setTimeout(resolve))));
 
 export const pressRole = async (role, name) => {
-  const control = await screen.findByRole(role, { name });
+  // An open sheet covers the screen, so its control comes last.
+  const control = (await screen.findAllByRole(role, { name })).at(-1);
   await act(async () => void fireEvent.press(control));
 };
 
@@ -37,4 +41,16 @@ export const press = async (...names) => {
 export const fill = async (label, text) => {
   const field = await screen.findByLabelText(label);
   await act(async () => void fireEvent.changeText(field, text));
+};
+
+/** Opens a date field and answers the platform's own picker with a day. */
+export const pickDay = async (field, day) => {
+  if (Platform.OS === "android") {
+    mockAndroidDialogDateChange(dateAt(day));
+    return press(field);
+  }
+  await press(field);
+  const picker = screen.UNSAFE_getByType("RNDateTimePicker");
+  await act(async () => picker.props.onChange({ nativeEvent: { timestamp: dateAt(day).getTime() } }));
+  await press("Done");
 };

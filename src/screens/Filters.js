@@ -8,7 +8,7 @@ import { Choices } from "../components/controls/Choices";
 import { Screen } from "../components/layout/Screen";
 import { Section } from "../components/layout/Section";
 import { filterProducts, NO_FILTERS, readPriceRange } from "../rules/filters";
-import { priceDigits, totalsByCurrency } from "../rules/money";
+import { priceDigits } from "../rules/money";
 import { selectToday } from "../store/slices/app.slice";
 import { browse, selectActiveBrands, selectCategory, selectFilters } from "../store/slices/browse.slice";
 import { selectPlaces } from "../store/slices/places.slice";
@@ -22,6 +22,13 @@ import { PriceRange } from "./filters/PriceRange";
 import { useAttempt } from "./hooks/useAttempt";
 
 const LAYOUT_ICONS = { rows: "format-list-bulleted", grid: "view-grid-outline" };
+
+/** The values that a field takes, most used first. */
+const commonest = (products, field) =>
+  [...groupBy(products, (product) => product[field])]
+    .filter(([value]) => value)
+    .sort((a, b) => b[1].length - a[1].length)
+    .map(([value]) => value);
 
 const asTyped = (price, currency) => ({
   currency: price?.currency ?? currency,
@@ -40,18 +47,20 @@ export const Filters = ({ navigation }) => {
   const today = useSelector(selectToday);
   const summaries = useSelector(selectUseSummaries);
   const settings = useSelector(selectSettings);
-  const currencies = useMemo(() => totalsByCurrency(products).map(({ currency }) => currency), [products]);
-  const usualCurrency = currencies.includes(settings.lastCurrency) ? settings.lastCurrency : currencies[0];
+  const currencies = useMemo(
+    () =>
+      commonest(
+        products.filter(({ priceMinor }) => priceMinor !== null),
+        "currency"
+      ),
+    [products]
+  );
   const [draft, setDraft] = useState(useSelector(selectFilters));
-  const [range, setRange] = useState(asTyped(draft.price, usualCurrency));
+  const [range, setRange] = useState(asTyped(draft.price, currencies[0]));
   const [view, setView] = useState({ sort: settings.sort, layout: settings.layout });
 
   const types = useMemo(
-    () =>
-      [...groupBy(products, ({ type }) => type)]
-        .filter(([type]) => type)
-        .sort((a, b) => b[1].length - a[1].length)
-        .map(([key]) => ({ key, name: t(`common.types.${key}`) })),
+    () => commonest(products, "type").map((key) => ({ key, name: t(`common.types.${key}`) })),
     [products, t]
   );
 
@@ -62,7 +71,7 @@ export const Filters = ({ navigation }) => {
 
   const reset = () => {
     setDraft(NO_FILTERS);
-    setRange(asTyped(null, usualCurrency));
+    setRange(asTyped(null, currencies[0]));
   };
 
   const apply = () => {

@@ -29,6 +29,7 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
+    alignContent: "center",
     justifyContent: "flex-end",
     minHeight: sizes.control,
     paddingHorizontal: space.sm,

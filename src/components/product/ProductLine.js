@@ -3,26 +3,31 @@ import { space } from "../../data/theme";
 import { Text } from "../controls/Text";
 import { Swatch } from "../photos/Swatch";
 
-/** "Brand · ● Shade", with whichever parts the product has. */
-export const ProductLine = ({ product: { brand, shade, shadeColor }, variant = "small", wrap }) =>
-  !!(brand || shade || shadeColor) && (
-    <View style={[styles.line, wrap && styles.wrapping]}>
-      {!!brand && (
-        <Text variant={variant} muted numberOfLines={wrap ? undefined : 1} style={styles.part}>
-          {shade || shadeColor ? `${brand} ·` : brand}
-        </Text>
-      )}
-      {!!shadeColor && <Swatch color={shadeColor} size={12} />}
-      {!!shade && (
-        <Text variant={variant} muted numberOfLines={wrap ? undefined : 1} style={styles.part}>
-          {shade}
-        </Text>
-      )}
-    </View>
+/** "Brand · ● Shade", with whichever parts the product has. The shade moves to a second line before it is cut. */
+export const ProductLine = ({ product: { brand, shade, shadeColor }, variant = "small", numberOfLines = 1 }) => {
+  const words = (text) => (
+    <Text variant={variant} muted numberOfLines={numberOfLines} style={styles.words}>
+      {text}
+    </Text>
   );
+  const hasShade = !!(shade || shadeColor);
+  return (
+    (!!brand || hasShade) && (
+      <View style={[styles.line, styles.wrapping]}>
+        {!!brand && words(hasShade ? `${brand} ·` : brand)}
+        {hasShade && (
+          <View style={styles.line}>
+            {!!shadeColor && <Swatch color={shadeColor} size={12} />}
+            {!!shade && words(shade)}
+          </View>
+        )}
+      </View>
+    )
+  );
+};
 
 const styles = StyleSheet.create({
-  line: { flexShrink: 1, flexDirection: "row", alignItems: "center", columnGap: space.xs },
+  line: { maxWidth: "100%", flexDirection: "row", alignItems: "center", columnGap: space.xs },
   wrapping: { flexWrap: "wrap" },
-  part: { flexShrink: 1 },
+  words: { flexShrink: 1 },
 });

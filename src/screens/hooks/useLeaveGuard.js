@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useAsk } from "../../components/feedback/Dialogs";
 
 /** Asks before a screen with unsaved changes is left. Gives `leave(go)`, which navigates without the question. */
-export const useLeaveGuard = (hasChanges) => {
+export const useLeaveGuard = (hasChanges, onDiscard) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const ask = useAsk();
@@ -19,7 +19,11 @@ export const useLeaveGuard = (hasChanges) => {
     });
 
   usePreventRemove(hasChanges, async ({ data }) => {
-    if (mayLeave.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    if (!mayLeave.current) {
+      if (!(await confirmDiscard())) return;
+      await onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return (go) => {

@@ -1,13 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
 import { useDispatch } from "react-redux";
 import { useFormat } from "../../components/app/useFormat";
 import { Button } from "../../components/controls/Button";
 import { Row } from "../../components/controls/Row";
 import { Text } from "../../components/controls/Text";
 import { useAsk } from "../../components/feedback/Dialogs";
-import { SideBySide } from "../../components/layout/SideBySide";
 import { FactTable } from "../../components/product/FactTable";
+import { space } from "../../data/theme";
 import { RECORD_TYPES } from "../../rules/recordTypes";
 import { updateProduct } from "../../store/productActions";
 import { useAddProduct } from "../hooks/useAddProduct";
@@ -55,20 +56,20 @@ export const AboutTab = ({ product }) => {
       {status === "unopened" && (
         <Button kind="blush" icon="package-variant" title={t("catalogue.markOpened")} onPress={() => open([id])} />
       )}
-      <SideBySide>
+      <View style={styles.copies}>
         <Button
-          compact
-          kind="quiet"
+          kind="link"
+          icon="plus"
           title={t("catalogue.detail.anotherShade")}
           onPress={() => addProduct({ shadeOf: id })}
         />
         <Button
-          compact
-          kind="quiet"
+          kind="link"
+          icon="autorenew"
           title={t("catalogue.detail.boughtAgain")}
           onPress={() => addProduct({ againOf: id })}
         />
-      </SideBySide>
+      </View>
       <Row
         icon="note-text-outline"
         title={t(notes ? "common.fields.notes" : "catalogue.detail.addNote")}
@@ -96,3 +97,13 @@ export const AboutTab = ({ product }) => {
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  copies: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "space-around",
+    columnGap: space.md,
+    marginVertical: -space.xs,
+  },
+});

@@ -31,7 +31,7 @@ export const Summary = ({ product }) => {
           {product.name}
         </Text>
         <View style={[styles.line, styles.spread]}>
-          <ProductLine product={product} variant="body" wrap />
+          <ProductLine product={product} variant="body" numberOfLines={4} />
           <View style={styles.line}>
             {product.status === "archived" ? (
               <Badge title={archivedText(t, format, product)} />

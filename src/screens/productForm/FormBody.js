@@ -11,7 +11,6 @@ import { Column } from "../../components/layout/Column";
 import { Header } from "../../components/layout/Header";
 import { Page } from "../../components/layout/Page";
 import { Scroller } from "../../components/layout/Scroller";
-import { SideBySide } from "../../components/layout/SideBySide";
 import { colors, radii, space } from "../../data/theme";
 import { productFormSchema } from "../../rules/productForm";
 import { saveForm } from "../../store/productFormActions";
@@ -42,15 +41,13 @@ export const FormBody = ({ opening, title, focusOn, firstCredit, onSaved, onStar
   const { base, initial, draft } = opening;
   const form = useForm({ resolver, defaultValues: { ...initial, ...draft }, context: { today, stored: base } });
   const { errors } = form.formState;
-  const markSaved = useUnsavedWork(opening, form);
+  const finish = useUnsavedWork(opening, form);
   const wrongFields = Object.keys(errors).map((name) => t(`common.fields.${name}`));
 
   const submit = async (values, another) => {
     const { ok, value } = await attempt(saveForm(opening, values));
-    if (!ok) return false;
-    markSaved();
-    onSaved(value, { another });
-    return true;
+    if (ok) finish(() => onSaved(value, { another }));
+    return ok;
   };
 
   // A saved form stays busy until it is gone, so a second tap cannot add the product twice.
@@ -76,7 +73,7 @@ export const FormBody = ({ opening, title, focusOn, firstCredit, onSaved, onStar
   const footer = (
     <>
       <FieldError message={wrongFields.length > 0 && t("catalogue.form.check", { fields: wrongFields.join(", ") })} />
-      <SideBySide min={120}>
+      <View style={styles.buttons}>
         {!base.id && (
           <Button
             compact
@@ -84,11 +81,11 @@ export const FormBody = ({ opening, title, focusOn, firstCredit, onSaved, onStar
             title={t("catalogue.form.saveAnother")}
             disabled={saving}
             onPress={() => save(true)}
-            style={styles.tall}
+            style={styles.another}
           />
         )}
-        <Button title={t("common.save")} disabled={saving} onPress={() => save(false)} style={styles.tall} />
-      </SideBySide>
+        <Button title={t("common.save")} disabled={saving} onPress={() => save(false)} style={styles.save} />
+      </View>
     </>
   );
 
@@ -148,5 +145,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   fields: { gap: space.md, paddingVertical: space.xl },
-  tall: { flexGrow: 1 },
+  buttons: { flexDirection: "row", gap: space.sm },
+  another: { flex: 3 },
+  save: { flex: 2 },
 });

@@ -1,25 +1,21 @@
-import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useEffect, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { useDispatch } from "react-redux";
-import { useAsk } from "../../components/feedback/Dialogs";
 import { abandonForm, changedValues, keepDraft } from "../../store/productFormActions";
+import { useLeaveGuard } from "../hooks/useLeaveGuard";
 
-/** Keeps a draft of what is typed, and asks before it is thrown away. Call the function it gives once it is saved. */
+/** Keeps a draft of what is typed, and asks before it is thrown away. Gives `finish(go)`, for once it is saved. */
 export const useUnsavedWork = ({ key, initial, draft }, { subscribe, getValues }) => {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useDispatch();
-  const ask = useAsk();
   const [unsaved, setUnsaved] = useState(!!draft);
-  const saved = useRef(false);
+  const finished = useRef(false);
+  const leave = useLeaveGuard(unsaved, () => dispatch(abandonForm(key, getValues("photos"))));
 
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
         callback: ({ values }) => {
-          if (saved.current) return;
+          if (finished.current) return;
           const changed = changedValues(values, initial);
           setUnsaved(Object.keys(changed).length > 0);
           dispatch(keepDraft(key, changed));
@@ -28,20 +24,8 @@ export const useUnsavedWork = ({ key, initial, draft }, { subscribe, getValues }
     [subscribe, initial, key, dispatch]
   );
 
-  usePreventRemove(unsaved, async ({ data: { action } }) => {
-    if (!saved.current) {
-      const question = {
-        title: t("common.discardTitle"),
-        confirm: t("common.discard"),
-        cancel: t("common.keepEditing"),
-      };
-      if (!(await ask.confirm({ ...question, destructive: true }))) return;
-      await dispatch(abandonForm(key, getValues("photos")));
-    }
-    navigation.dispatch(action);
-  });
-
-  return () => {
-    saved.current = true;
+  return (go) => {
+    finished.current = true;
+    leave(go);
   };
 };
