@@ -16,7 +16,10 @@ const PROVIDERS = [
 
 const CLOCK_TOLERANCE_S = 60;
 
-export const hashOf = (text) => createHash("sha256").update(text).digest("hex");
+export const hashOf = (text) => createHash("sha256").update(text).digest("base64url");
+
+// 132 bits. The id starts every row and index entry of the account, so its length is paid for many times.
+const accountOf = (provider, subject) => hashOf(`${provider}:${subject}`).slice(0, 22);
 
 export const notSignedIn = () => new Rejection(401, "notSignedIn", "The token is missing, expired or not valid.");
 
@@ -57,7 +60,7 @@ export const createIdentityCheck = (env, clock) => {
     if (!allowsKeys) throw notAllowed();
     const key = readSyncKey(token.slice(KEY_TOKEN_PREFIX.length));
     if (!key) throw notSignedIn();
-    return hashOf(`KEY:${key}`);
+    return accountOf("KEY", key);
   };
 
   const checkPlatformToken = async (token) => {
@@ -75,7 +78,7 @@ export const createIdentityCheck = (env, clock) => {
     }).catch((error) => {
       throw error instanceof Rejection ? error : notSignedIn();
     });
-    return hashOf(`${provider.name}:${payload.sub}`);
+    return accountOf(provider.name, payload.sub);
   };
 
   return async (token) => (token.startsWith(KEY_TOKEN_PREFIX) ? checkKey(token) : checkPlatformToken(token));
