@@ -10,8 +10,10 @@ import { Section } from "../components/layout/Section";
 import { SLOT_ICONS, SLOTS, slotAt } from "../rules/routines";
 import { selectToday } from "../store/slices/app.slice";
 import { addSteps } from "../store/slices/routines.slice";
+import { removeUses } from "../store/usageActions";
 import { useAttempt } from "./hooks/useAttempt";
 import { usePickProducts } from "./hooks/usePickProducts";
+import { useUndoable } from "./hooks/useUndoable";
 import { DoneButton } from "./routines/DoneButton";
 import { StepRow } from "./routines/StepRow";
 import { useRoutine } from "./routines/useRoutine";
@@ -20,16 +22,22 @@ export const Routines = () => {
   const { t } = useTranslation();
   const { clock } = useDevice();
   const attempt = useAttempt();
+  const undoable = useUndoable();
   const pickProducts = usePickProducts();
   const [slot, setSlot] = useState(() => slotAt(clock.now()));
   const [editing, setEditing] = useState(false);
   const routine = useRoutine(slot, useSelector(selectToday));
-  const { steps, done } = routine;
+  const { steps, uses, done } = routine;
 
   const add = async () => {
     const ids = await pickProducts(t("planning.routines.pick"), steps);
     if (ids.length > 0) attempt(addSteps(slot, ids));
   };
+
+  const takeBack = () =>
+    undoable(removeUses(uses.map(({ id }) => id)), (result) =>
+      t("planning.routines.takenBack", { count: result.uses.length })
+    );
 
   return (
     <Screen title={t("planning.routines.title")} footer={steps.length > 0 && <DoneButton routine={routine} />}>
@@ -67,6 +75,7 @@ export const Routines = () => {
             <StepRow key={id} routine={routine} index={index} editing={editing} />
           ))}
           <Button kind="quiet" icon="plus" title={t("planning.routines.add")} onPress={add} />
+          {uses.length > 0 && <Button kind="link" title={t("planning.routines.takeBack")} onPress={takeBack} />}
         </Section>
       )}
     </Screen>

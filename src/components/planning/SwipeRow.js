@@ -18,12 +18,13 @@ const panel = ({ icon, title, tone }) => (
 
 /**
  * Runs `right` or `left`, each `{ icon, title, tone, onSwipe }`, when swiped that way, then springs back. Screen
- * readers cannot swipe, so the children must offer the same actions as buttons.
+ * readers cannot swipe, so the children must offer the same actions as buttons. `children(atRest)` wraps each press
+ * handler in `atRest`, because a browser ends a drag with a click.
  */
 export const SwipeRow = ({ right, left, children }) => {
   const row = useRef(null);
-  // A browser would otherwise end a drag with a click on the row.
-  const [dragging, setDragging] = useState(false);
+  const [moving, setMoving] = useState(false);
+  const atRest = (onPress) => () => !moving && onPress();
   const act = (direction) => {
     row.current?.close();
     (direction === SwipeDirection.RIGHT ? right : left).onSwipe();
@@ -35,18 +36,17 @@ export const SwipeRow = ({ right, left, children }) => {
       renderLeftActions={() => panel(right)}
       renderRightActions={() => panel(left)}
       onSwipeableWillOpen={act}
-      onSwipeableOpenStartDrag={() => setDragging(true)}
-      onSwipeableWillClose={() => setDragging(false)}
+      onSwipeableOpenStartDrag={() => setMoving(true)}
+      onSwipeableClose={() => setMoving(false)}
       containerStyle={styles.row}
     >
-      <View style={dragging && styles.untouchable}>{children}</View>
+      {children(atRest)}
     </Swipeable>
   );
 };
 
 const styles = StyleSheet.create({
   row: { borderRadius: radii.card },
-  untouchable: { pointerEvents: "none" },
   panel: {
     width: PANEL_WIDTH,
     alignItems: "center",

@@ -17,7 +17,14 @@ export const Timeline = () => {
   const bars = months.map(({ month, count }) => monthBar(format, month, count, t("common.products", { count })));
   return (
     <Section title={title}>
-      <BarChart label={title} bars={bars} focus={0} />
+      <BarChart
+        label={title}
+        bars={bars}
+        focus={Math.max(
+          0,
+          months.findIndex(({ count }) => count > 0)
+        )}
+      />
       <SideBySide min={80}>
         {Object.entries(groups).map(([group, count]) => (
           <Tile key={group} label={t(`planning.insights.timelineGroups.${group}`)} value={format.number(count)} />

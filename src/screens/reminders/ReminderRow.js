@@ -27,12 +27,9 @@ export const ReminderRow = ({ entry: { reminder, product, dueDay }, today }) => 
   const kind = kindOf(reminder);
   const task = kind === "cleaning" ? "cleaning" : "review";
 
-  const shared = {
-    product,
-    detail: t(`reminders.schedule.${kind}`, { count: intervalOf(reminder) }),
-    onPress: () => navigation.navigate("Product", { id: product.id }),
-  };
-  if (!dueDay) return <ProductRow quiet {...shared} />;
+  const detail = t(`reminders.schedule.${kind}`, { count: intervalOf(reminder) });
+  const open = () => navigation.navigate("Product", { id: product.id });
+  if (!dueDay) return <ProductRow quiet product={product} detail={detail} onPress={open} />;
 
   const markDone = () => undoable(markReminderDone(reminder.id), () => t(`reminders.${task}.finished`, { name }));
   const snooze = () =>
@@ -45,24 +42,28 @@ export const ReminderRow = ({ entry: { reminder, product, dueDay }, today }) => 
       right={{ icon: "check", tone: "good", title: t(`reminders.${task}.swipe`), onSwipe: markDone }}
       left={{ icon: "alarm-snooze", tone: "warn", title: t("reminders.snooze"), onSwipe: snooze }}
     >
-      <ProductRow
-        {...shared}
-        actions={
-          <View style={styles.actions}>
-            <IconButton
-              icon="check"
-              fill={colors.blush}
-              label={t(`reminders.${task}.mark`, { name })}
-              onPress={markDone}
-            />
-            <IconButton icon="alarm-snooze" label={t("reminders.snoozeProduct", { name })} onPress={snooze} />
+      {(atRest) => (
+        <ProductRow
+          product={product}
+          detail={detail}
+          onPress={atRest(open)}
+          actions={
+            <View style={styles.actions}>
+              <IconButton
+                icon="check"
+                fill={colors.blush}
+                label={t(`reminders.${task}.mark`, { name })}
+                onPress={atRest(markDone)}
+              />
+              <IconButton icon="alarm-snooze" label={t("reminders.snoozeProduct", { name })} onPress={atRest(snooze)} />
+            </View>
+          }
+        >
+          <View style={styles.badge}>
+            <Badge {...badgeFor(t, daysBetween(today, dueDay))} />
           </View>
-        }
-      >
-        <View style={styles.badge}>
-          <Badge {...badgeFor(t, daysBetween(today, dueDay))} />
-        </View>
-      </ProductRow>
+        </ProductRow>
+      )}
     </SwipeRow>
   );
 };
