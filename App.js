@@ -11,7 +11,6 @@ import { ICON_FONT } from "./src/components/controls/Icon";
 import { connect } from "./src/db/connect";
 import { openDatabase } from "./src/db/database";
 import { createDevice } from "./src/device/device";
-import { createHttp } from "./src/device/http";
 import { VisionHost } from "./src/device/VisionHost";
 import { Shell } from "./src/navigation/Shell";
 import { Recovery } from "./src/screens/Recovery";
@@ -21,9 +20,15 @@ import { openStore } from "./src/store/store";
 const clock = { now: () => Date.now() };
 const device = createDevice({ space: process.env.EXPO_PUBLIC_DEMO ? "demo" : "collection", clock });
 
+// Most launches make no request, so axios loads with the first one.
+let client;
+const http = {
+  request: async (config) => (client ??= (await import("./src/device/http")).createHttp()).request(config),
+};
+
 const openCollection = async () => {
   const db = await openDatabase(await connect(device.space), { now: clock.now, newId: device.newId });
-  const store = await openStore({ db, device, http: createHttp(), clock });
+  const store = await openStore({ db, device, http, clock });
   if (process.env.EXPO_PUBLIC_DEMO) await store.dispatch((await import("./src/store/demo")).seedDemo());
   return store;
 };

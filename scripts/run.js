@@ -10,9 +10,9 @@ export const ROOT = fileURLToPath(new URL("..", import.meta.url));
 export const EXPO_CLI = join(ROOT, "node_modules/expo/bin/cli");
 
 /** Runs a command in the project, and ends this process if it fails. */
-export const run = (command, args, env = {}) => {
+export const run = (command, args, env = {}, stdio = "inherit") => {
   const shell = process.platform === "win32" && command === "npm";
-  const options = { cwd: ROOT, stdio: "inherit", shell, env: { ...process.env, ...env } };
+  const options = { cwd: ROOT, stdio, shell, env: { ...process.env, ...env } };
   const { status, error } = spawnSync(command, args, options);
   if (error) throw error;
   if (status !== 0) process.exit(status ?? 1);

@@ -1,31 +1,9 @@
-import { combineSlices, configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
-import { backendApi } from "./services/backendApi.js";
-import { appSlice, refreshToday } from "./slices/app.slice.js";
-import { backupsSlice } from "./slices/backups.slice.js";
-import { browseSlice } from "./slices/browse.slice.js";
-import { heatSlice } from "./slices/heat.slice.js";
-import { noticesSlice } from "./slices/notices.slice.js";
-import { ENTITLEMENT_KEY, planKnown, planSlice } from "./slices/plan.slice.js";
-import { recordsLoaded, recordsSlice } from "./slices/records.slice.js";
-import { remindersSlice } from "./slices/reminders.slice.js";
-import { SETTINGS_KEY, settingsChanged, settingsSlice } from "./slices/settings.slice.js";
-import { syncSlice } from "./slices/sync.slice.js";
-import { usesSlice } from "./slices/uses.slice.js";
-
-const reducer = combineSlices(
-  appSlice,
-  settingsSlice,
-  planSlice,
-  recordsSlice,
-  browseSlice,
-  usesSlice,
-  heatSlice,
-  remindersSlice,
-  noticesSlice,
-  backupsSlice,
-  syncSlice,
-  backendApi
-);
+import { configureStore, createListenerMiddleware } from "@reduxjs/toolkit";
+import { lateMiddleware, reducer } from "./reducer.js";
+import { refreshToday } from "./slices/app.slice.js";
+import { ENTITLEMENT_KEY, planKnown } from "./slices/plan.slice.js";
+import { recordsLoaded } from "./slices/records.slice.js";
+import { SETTINGS_KEY, settingsChanged } from "./slices/settings.slice.js";
 
 const hydrate =
   () =>
@@ -50,7 +28,7 @@ export const openStore = async (services) => {
       // The development checks walk the whole collection on every action.
       defaults({ thunk: { extraArgument: services }, immutableCheck: false, serializableCheck: false })
         .prepend(listeners.middleware)
-        .concat(backendApi.middleware),
+        .concat(lateMiddleware.middleware),
   });
   await store.dispatch(hydrate());
   return { ...store, listen: listeners.startListening, stopListening: listeners.clearListeners };

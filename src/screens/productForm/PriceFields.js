@@ -5,7 +5,7 @@ import { IconButton } from "../../components/controls/IconButton";
 import { useAsk } from "../../components/feedback/Dialogs";
 import { SideBySide } from "../../components/layout/SideBySide";
 import { isCurrency, parsePrice } from "../../rules/money";
-import { CurrencyPicker } from "./CurrencyPicker";
+import { CurrencyPicker } from "../shared/CurrencyPicker";
 import { TextEntry } from "./TextEntry";
 
 export const PriceFields = () => {
@@ -18,7 +18,7 @@ export const PriceFields = () => {
   const { minor } = parsePrice(typedPrice, currency);
 
   const chooseCurrency = async () => {
-    const code = await ask.custom(CurrencyPicker);
+    const code = await ask.custom(CurrencyPicker, { selected: currency });
     if (code) setValue("currency", code, { shouldValidate: true });
   };
 
