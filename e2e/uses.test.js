@@ -65,3 +65,83 @@ test("a use is added to a past day, moved and deleted, but never to the future",
   await app.press("Done", /October 14, 2026, 1 use/, /^Delete the use on Oct 14/);
   await app.see("Taupe Single Shadow · 4 uses · $4.00 a use");
 });
+
+const detailOf =
+  (index) =>
+  ({ product }) =>
+    `/product/${product[index].id}`;
+const tile = (app, name) => app.field(name).waitFor();
+
+test("yesterday's ten products are logged in two taps from the Collection", async (t) => {
+  const app = await openSeeded(t, { now });
+  await app.press("Today", "Same as yesterday");
+  await app.see("Logged 10 uses");
+  await app.restart("/today");
+  await app.see("10 used");
+});
+
+test("fifty fast taps are fifty uses, also after a restart", async (t) => {
+  const app = await openSeeded(t, { now, path: detailOf(0) });
+  await tile(app, "Uses: 35");
+  await app.button("Log use").click({ clickCount: 50 });
+  await tile(app, "Uses: 85");
+  await app.role("tab", "Uses").click();
+  // The calendar shows committed uses only.
+  await app.button(/October 28, 2026, 50 uses/).waitFor();
+  await app.restart(detailOf(0)(app.collection));
+  await tile(app, "Uses: 85");
+  await tile(app, "Cost per use: $0.32");
+});
+
+test("Detail shows the falling cost and a goal that can be changed and reached", async (t) => {
+  const app = await openSeeded(t, { now, path: detailOf(0) });
+  await app.role("tab", "Uses").click();
+  await app.press("Log use");
+  await app.see("Next use brings it to $0.73");
+  await app.see("18 to go · $0.50 a use");
+  await app.role("img", /fell from \$27\.00 on .* to \$0\.75 after 36 uses/).waitFor();
+  await app.inspect("detail-uses");
+
+  await app.press(/^Goal: 54 uses/);
+  await app.field("Cost per use to reach (USD)").fill("30");
+  await app.press("Save");
+  await app.see("Enter an amount above zero and below the price");
+  await app.role("radio", "Number of uses").click();
+  await app.field("Uses to reach").fill("37");
+  await app.see("37 uses · $0.73 a use · 1 to go");
+  await app.inspect("goal");
+  await app.press("Save", "Log use");
+  await app.see(/Goal reached for Velvet Lip Colour/);
+  await app.page.setViewportSize({ width: 320, height: 1500 });
+  await app.see("Goal reached");
+  await app.inspect("detail-uses-narrow");
+});
+
+test("uses stay on their day across both clock changes and a flight", async (t) => {
+  const app = await openSeeded(t, { now: "2025-03-01T12:00:00Z", path: "/today" });
+  const session = await app.context.newCDPSession(app.page);
+  const travel = (timezoneId) => session.send("Emulation.setTimezoneOverride", { timezoneId });
+  const unused = app.collection.product[20];
+  const logAt = async (instant, offer) => {
+    await app.context.clock.setSystemTime(new Date(instant));
+    await app.goto(`/product/${unused.id}`);
+    await app.press("Log use");
+    await app.button("Undo").waitFor();
+    if (!offer) return;
+    await app.press(offer);
+    await app.see(/^Counted for/);
+  };
+
+  await travel("Europe/Berlin");
+  await logAt("2025-03-31T00:30:00+02:00", "Count for yesterday");
+  await logAt("2025-10-26T00:10:00+02:00");
+  await logAt("2025-10-26T23:50:00+01:00");
+  await app.context.clock.setSystemTime(new Date("2025-10-28T12:00:00Z"));
+
+  for (const zone of ["America/Los_Angeles", "Pacific/Auckland"]) {
+    await travel(zone);
+    await app.goto(`/product/${unused.id}/uses`);
+    await app.button(/October 26, 2025, 2 uses/).waitFor();
+    await app.see("Mar 30, 2025");
+  }
+});

@@ -1,4 +1,4 @@
-import { daysBetween } from "../utils/days.js";
+import { addDays } from "../utils/days.js";
 import { compareText } from "../utils/text.js";
 import { isActive, isOpened } from "./product.js";
 
@@ -6,34 +6,43 @@ const USUAL_COUNT = 15;
 const NEGLECTED_COUNT = 5;
 const NEGLECTED_AFTER_DAYS = 30;
 
+const byHabit = (a, b) => b.score - a.score || compareText(a.name, b.name);
+
+const byLastUse = (a, b) => compareText(b.lastDay, a.lastDay) || b.opened - a.opened || compareText(a.name, b.name);
+
 /**
  * Splits products into the groups of a day's list. `usual` is what was used that day, then the `pickIds`, then what
  * habit suggests. `neglected` are opened products left longest, and `rest` is all the others, last used first.
  */
 export const groupForDay = ({ day, counts, habit, lastCounts, products, summaries }, pickIds = []) => {
   const placed = new Set();
-  const take = (list) => list.filter(({ id }) => !placed.has(id) && placed.add(id));
-  const lastDayOf = ({ id }) => summaries[id]?.lastDay ?? "";
-  const idleSince = (product) => lastDayOf(product) || product.openedAt;
-  const byName = (a, b) => compareText(a.name, b.name);
-  const byHabit = (a, b) => (habit[b.id] ?? 0) - (habit[a.id] ?? 0) || byName(a, b);
+  const take = (entries) =>
+    entries.filter((entry) => !placed.has(entry) && placed.add(entry)).map(({ product }) => product);
 
-  const active = products.filter(isActive);
-  const familiar = active.filter(({ id }) => habit[id] || lastCounts[id]).sort(byHabit);
+  const entries = products.map((product) => {
+    const { id, name, openedAt } = product;
+    const lastDay = summaries[id]?.lastDay ?? "";
+    return {
+      product,
+      id,
+      name,
+      lastDay,
+      idleSince: lastDay || openedAt,
+      score: habit[id] ?? 0,
+      opened: isOpened(product),
+    };
+  });
+  const active = entries.filter(({ product }) => isActive(product));
+  const familiar = active.filter(({ id, score }) => score || lastCounts[id]).sort(byHabit);
   const usual = take([
-    ...products.filter(({ id }) => counts[id]).sort(byHabit),
+    ...entries.filter(({ id }) => counts[id]).sort(byHabit),
     ...active.filter(({ id }) => pickIds.includes(id)).sort(byHabit),
     ...familiar.filter(({ id }, rank) => rank < USUAL_COUNT || lastCounts[id]),
   ]);
-  const idle = active
-    .filter((product) => isOpened(product) && !placed.has(product.id) && idleSince(product))
-    .sort((a, b) => compareText(idleSince(a), idleSince(b)))
-    .slice(0, NEGLECTED_COUNT);
-  const neglected = take(idle.filter((product) => daysBetween(idleSince(product), day) >= NEGLECTED_AFTER_DAYS));
-  const rest = take(active).sort(
-    (a, b) => compareText(lastDayOf(b), lastDayOf(a)) || isOpened(b) - isOpened(a) || byName(a, b)
-  );
-  return { usual, neglected, rest };
+  const idleFrom = addDays(day, -NEGLECTED_AFTER_DAYS);
+  const idle = active.filter((entry) => entry.opened && entry.idleSince <= idleFrom && !placed.has(entry));
+  const neglected = take(idle.sort((a, b) => compareText(a.idleSince, b.idleSince)).slice(0, NEGLECTED_COUNT));
+  return { usual, neglected, rest: take(active.sort(byLastUse)) };
 };
 
 /** The names that stand for more than one brand or shade, so that a row knows to say which it is. */

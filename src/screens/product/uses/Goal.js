@@ -29,13 +29,12 @@ export const Goal = ({ product }) => {
   };
 
   if (progress?.left === 0) {
-    const goal = t("uses.goal.ofUses", { count: progress.target });
     return (
       <Banner
         tone="good"
         icon="star-four-points"
         title={t("uses.goal.reached")}
-        message={isOpenEnded ? `${goal} · ${t("uses.goal.setNext")}` : goal}
+        message={t(isOpenEnded ? "uses.goal.setNext" : "common.uses", { count: progress.target })}
         onPress={isOpenEnded ? edit : undefined}
       />
     );
