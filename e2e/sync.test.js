@@ -107,13 +107,15 @@ test("two browsers that worked offline end with the same products, uses and phot
   await a.see("Edited on two devices");
   await a.inspect("sync-conflict-banner");
   await a.press(/^Edited on two devices/);
-  await a.see("Too warm in daylight");
+  await a.role("radio", /Rosewood/).click();
+  await a.role("radio", "Keep both").click();
   await a.inspect("sync-conflict");
   // The edit goes up by itself, without another launch.
-  await Promise.all([a.page.waitForResponse(/\/sync\/push/), a.press("Keep both notes")]);
+  await Promise.all([a.page.waitForResponse(/\/sync\/push/), a.press("Save")]);
   await reconnect(b);
   await b.goto(paths[0]);
   await b.see(/Lasts all day\s+Too warm in daylight/);
+  await b.see(/Rosewood/);
   assert.equal(await b.text("Edited on two devices").count(), 0);
 });
 

@@ -46,19 +46,3 @@ const LOOPBACK = /^http:\/\/(localhost|127(\.\d{1,3}){3}|\[::1\])(:\d+)?(\/|$)/i
 
 /** Whether a token and a collection may travel to this address. */
 export const isPrivateChannel = (url) => /^https:\/\//i.test(url) || LOOPBACK.test(url);
-
-// They change as a side effect of other fields, so they are never the reason to show a version.
-const BOOKKEEPING = new Set(["createdAt", "storedAt", "archivedAt", "previousId"]);
-
-/** The fields of a product in which a losing version differs from it. */
-export const differingFields = (product, content) =>
-  Object.keys(RECORD_TYPES.product).filter(
-    (name) => !BOOKKEEPING.has(name) && (product[name] ?? "") !== (content[name] ?? "")
-  );
-
-/** Both sides' notes as one text, or null when only one has notes or together they are too long. */
-export const joinedNotes = (product, content) => {
-  if (!product.notes || !content.notes || product.notes.includes(content.notes)) return null;
-  const notes = `${product.notes}\n\n${content.notes}`;
-  return RECORD_TYPES.product.notes.problem(notes) ? null : notes;
-};

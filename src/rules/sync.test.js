@@ -1,4 +1,4 @@
-import { differingFields, isPrivateChannel, joinedNotes } from "./sync.js";
+import { isPrivateChannel } from "./sync.js";
 
 test.each([
   ["https://sync.example.com/api", true],
@@ -12,16 +12,4 @@ test.each([
   ["sync.example.com", false],
 ])("%s may carry a collection: %s", (url, expected) => {
   expect(isPrivateChannel(url)).toBe(expected);
-});
-
-test("a version differs only in what the user can see", () => {
-  const product = { name: "Blush", notes: "", priceMinor: 0, storedAt: 1 };
-  expect(differingFields(product, { name: "Blush", storedAt: 2 })).toEqual(["priceMinor"]);
-});
-
-test("notes are joined only when both add something and they fit", () => {
-  expect(joinedNotes({ notes: "one" }, { notes: "two" })).toBe("one\n\ntwo");
-  expect(joinedNotes({ notes: "one and two" }, { notes: "two" })).toBeNull();
-  expect(joinedNotes({ notes: null }, { notes: "two" })).toBeNull();
-  expect(joinedNotes({ notes: "x".repeat(5000) }, { notes: "two" })).toBeNull();
 });

@@ -86,7 +86,7 @@ describe("syncing a collection", () => {
     for (const device of [a, b]) {
       assert.deepEqual([device.product(id).notes, offered(device).content.notes], ["later", "earlier"]);
     }
-    await later(a, settleVersion(offered(a), "bothNotes"));
+    await later(a, settleVersion(offered(a), { notes: "both" }));
     await settle(a, b);
     assert.deepEqual([b.product(id).notes, offered(b)], ["later\n\nearlier", undefined]);
   });

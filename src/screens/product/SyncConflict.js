@@ -14,8 +14,8 @@ export const SyncConflict = ({ product }) => {
   if (!version) return null;
 
   const compare = async () => {
-    const choice = await ask.custom(VersionSheet, { product, version });
-    if (choice) await undoable(settleVersion(version, choice), () => t(`sync.conflict.settled.${choice}`));
+    const picks = await ask.custom(VersionSheet, { product, version });
+    if (picks) await undoable(settleVersion(version, picks), () => t("sync.conflict.settled"));
   };
 
   return (

@@ -36,12 +36,13 @@ export const SyncSettings = () => {
   const { loaded, problem } = useSelector(selectSync);
   const isSignedIn = useSelector(selectIsSignedIn);
   const question = useSelector(selectSyncQuestion);
-  const isEnabled = useSelector((state) => selectSettings(state).syncEnabled);
+  const { syncEnabled: isEnabled, serverUrl } = useSelector(selectSettings);
   const lastSync = useLastSyncText();
   const reason = idleReason({ isSignedIn, allowed, isEnabled, question });
   const stateText = reason ? t(`sync.state.${reason}`) : lastSync;
 
-  useEffect(() => void dispatch(loadSyncStatus()), [dispatch]);
+  // A session belongs to one server, so a new address signs out.
+  useEffect(() => void dispatch(loadSyncStatus()), [dispatch, serverUrl]);
 
   const agree = () =>
     ask.confirm({

@@ -1,6 +1,7 @@
 import { createSelector } from "@reduxjs/toolkit";
-import { BLANK, recordProblems } from "../../rules/recordTypes.js";
-import { contentOf, differingFields, joinedNotes } from "../../rules/sync.js";
+import { differences, pickedChange } from "../../rules/productVersions.js";
+import { recordProblems } from "../../rules/recordTypes.js";
+import { contentOf } from "../../rules/sync.js";
 import { groupBy } from "../../utils/collections.js";
 import { selectAll } from "../slices/records.slice.js";
 import { write } from "../write.js";
@@ -26,16 +27,10 @@ const selectByProduct = createSelector([selectAll.productVersion], (versions) =>
 export const selectLosingVersion = (state, product) =>
   selectByProduct(state)
     .get(product.id)
-    ?.find(({ content }) => differingFields(product, content).length > 0);
+    ?.find(({ content }) => differences(product, content).length > 0);
 
-const CHANGES = {
-  current: () => null,
-  other: (_, content) => ({ ...BLANK.product, ...content }),
-  bothNotes: (product, content) => ({ notes: joinedNotes(product, content) ?? product.notes }),
-};
-
-/** `choice` is "current", "other" or "bothNotes". Gives `{ undo }`. */
-export const settleVersion = (version, choice) => async (dispatch) => {
+/** Applies `picks` (see `pickedChange`) and puts the version away. Gives `{ undo }`. */
+export const settleVersion = (version, picks) => async (dispatch) => {
   const { id, productId, editedAt, content } = version;
   const editing = (work) =>
     write(async (tx) => {
@@ -46,9 +41,9 @@ export const settleVersion = (version, choice) => async (dispatch) => {
 
   const reversal = await dispatch(
     editing(async (tx, product) => {
-      const change = CHANGES[choice](product, content);
+      const change = pickedChange(product, content, picks);
       await tx.erase("productVersion", [id]);
-      if (!change) return null;
+      if (Object.keys(change).length === 0) return null;
       await tx.put("product", [{ id: productId, ...change }]);
       return Object.fromEntries(Object.keys(change).map((field) => [field, product[field]]));
     })
