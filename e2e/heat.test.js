@@ -2,7 +2,8 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 import { webSite } from "../server/site.js";
 import { startTestServer } from "../test/server.js";
-import { WEB_DIR } from "./harness.js";
+import { openApp, WEB_DIR } from "./harness.js";
+import { addProduct, rowOf } from "./products.js";
 import { openSeeded } from "./seed.js";
 
 const MINUTE_MS = 60_000;
@@ -120,12 +121,46 @@ test("a server that never answers ends in Couldn't check, and a retry recovers",
   await app.see("34 °C");
 });
 
+test("the rows do not wait for a location that hangs", async (t) => {
+  const hang = ({ page }) => page.addInitScript(() => (navigator.geolocation.getCurrentPosition = () => {}));
+  const app = await openInPhoenix(t, { settings: ON, before: hang });
+  await rowOf(app, "Lash Lift Mascara").waitFor();
+  await app.press("Menu", "Storage");
+  await app.see(/^Your location wasn't found/);
+  assert.equal(app.requests.length, 0);
+});
+
+test("the check is offered for the first product stored in a bathroom, and not again", async (t) => {
+  const app = await openApp(t);
+  await addProduct(app, { Name: "Cream", "Storage location": "Shower caddy" });
+  await app.see("Watch for heat in Shower caddy?");
+  await app.inspect("heat-offer");
+  await app.press("Not now", "Back");
+  await addProduct(app, { Name: "Balm", "Storage location": "Car" });
+  await app.press("Back");
+  await rowOf(app, "Balm").waitFor();
+  assert.equal(await app.text(/^Watch for heat/).count(), 0);
+});
+
+test("the hint and Storage hold at double text size", async (t) => {
+  const app = await openInPhoenix(t, { settings: ON, args: ["--blink-settings=defaultFontSize=32"] });
+  await app.button(HINT).waitFor();
+  await app.inspect("heat-large-collection");
+  await app.press(HINT);
+  await app.see("Too warm");
+  await app.inspect("heat-large-storage");
+  await app.press(/^Car/);
+  await app.see("Kind of place");
+  await app.inspect("heat-large-place");
+});
+
 test("a place is renamed, corrected and merged, and stays so after a restart", async (t) => {
   const app = await openInPhoenix(t, { path: "/storage", settings: ON });
   await app.press(/^Work bag/, "Rename");
   await app.field("Place name").fill("Blue Toyota");
   await app.press("Save");
   await app.role("heading", "Blue Toyota").waitFor();
+  await app.page.reload();
   await app.role("radio", "Car").click();
   await app.page.getByRole("radio", { name: "Car", checked: true }).waitFor();
   await app.inspect("heat-place");

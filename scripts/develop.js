@@ -48,6 +48,8 @@ export const develop = async (settings = {}) => {
     env: {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
+      // Without a terminal nobody can open the desktop debugger, so Expo need not download it.
+      ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: "1" }),
       EXPO_PUBLIC_SERVER_PORT: String(server.port),
       ...process.env,
       ...settings,

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useEffect, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { Button } from "../components/controls/Button";
@@ -25,13 +25,17 @@ export const Place = ({ route, navigation }) => {
   const move = useMoveProducts();
   const name = route.params?.name;
   // Every name that it has had here, so the screen follows a rename and the undoing of one.
-  const [laterNames, setLaterNames] = useState([]);
-  const place = useSelector((state) => [name, ...laterNames].map((known) => selectPlace(state, known)).find(Boolean));
+  const [otherNames, setOtherNames] = useState([]);
+  const place = useSelector((state) => [name, ...otherNames].map((known) => selectPlace(state, known)).find(Boolean));
   const unplaced = useSelector((state) => (name ? null : selectUnplacedProducts(state)));
   const products = useMemo(
     () => (place && canGetWarm(place) ? sensitiveFirst(place.products) : sortByName(place?.products ?? unplaced ?? [])),
     [place, unplaced]
   );
+
+  useEffect(() => {
+    if (place && place.name !== name) navigation.setParams({ name: place.name });
+  }, [navigation, place, name]);
 
   const moveOut = async (ids) => {
     if (ids?.length > 0 && (await move(ids)) && ids.length === products.length) navigation.popTo("Storage");
@@ -55,7 +59,9 @@ export const Place = ({ route, navigation }) => {
         header={
           products.length > 0 && (
             <>
-              {place && <PlaceEditor place={place} onRename={(next) => setLaterNames([next, ...laterNames])} />}
+              {place && (
+                <PlaceEditor place={place} onRename={(next) => setOtherNames([next, place.name, ...otherNames])} />
+              )}
               <Text variant="subheading" heading={2}>
                 {t("common.products", { count: products.length })}
               </Text>

@@ -33,7 +33,8 @@ test("the hint leads to Storage, where a move clears it and Undo brings it back"
   await showApp(world);
   await press("Heat hint: 34 °C nearby, 3 opened products in Car and Bathroom");
   await see("Sun Fluid · Lipstick");
-  await see(/^Estimate: .* about 56 °C in an hour\..*1 unopened product is kept here/);
+  await see(/^Estimate: .* about 56 °C in an hour/);
+  await see("1 unopened product is kept here.");
 
   await press("Move 1 from Bathroom", /^Skincare drawer/);
   await see("Moved 1 product to Skincare drawer");

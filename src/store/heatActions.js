@@ -16,11 +16,12 @@ import { selectIsWarmPlace } from "./slices/places.slice.js";
 import { saveSettings, selectSettings } from "./slices/settings.slice.js";
 
 export const LOCATION_TIMEOUT_MS = 10_000;
+const PROMPT_TIMEOUT_MS = 60_000;
 const LAST_CHECK_KEY = "heatCheck";
 
 const locate = async (location) => {
   try {
-    if (!(await location.requestPermission())) return { problem: "denied" };
+    if (!(await withTimeout(location.requestPermission(), PROMPT_TIMEOUT_MS))) return { problem: "denied" };
     const position = await withTimeout(location.getPosition(), LOCATION_TIMEOUT_MS);
     return position ? { position: coarsen(position) } : { problem: "denied" };
   } catch {
@@ -42,8 +43,8 @@ const askServer = async (dispatch, query, clock) => {
 const switchOff =
   (locationDenied) =>
   async (dispatch, _, { device }) => {
-    await dispatch(saveSettings({ heatCheck: false, locationDenied, heatOffered: true }));
     dispatch(heatForgotten());
+    await dispatch(saveSettings({ heatCheck: false, locationDenied, heatOffered: true }));
     await device.preferences.remove(LAST_CHECK_KEY);
   };
 
@@ -73,9 +74,9 @@ export const checkHeat =
     if (!isCurrent()) return;
     const outcome = { ...found, checkedAt: clock.now() };
     // Queued before the store changes, so a screen that then reads the history finds the new rows.
-    const keeping = dispatch(problem === "denied" ? switchOff(true) : keep(outcome));
-    if (problem === "denied") await keeping.finally(() => dispatch(heatCheckEnded(outcome)));
-    else await Promise.all([keeping, dispatch(heatCheckEnded(outcome))]);
+    const saving = dispatch(problem === "denied" ? switchOff(true) : keep(outcome));
+    dispatch(heatCheckEnded(outcome));
+    await saving;
   };
 
 /** Checks unless that was done in the last 30 minutes, in this launch or an earlier one. */

@@ -1,10 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { space } from "../../data/theme";
 import { Banner } from "../feedback/Banner";
+import { lookOf } from "./heatLook";
 
-/** A banner that is amber while it is hot and grey otherwise. `children` are links, set close under its words. */
+/** A banner in the look of a heat level. `children` are links, set close under its words. */
 export const HeatNote = ({ level, children, ...banner }) => (
-  <Banner tone={level === "hot" ? "warn" : "quiet"} icon={level === "wasHot" ? "history" : "thermometer"} {...banner}>
+  <Banner {...lookOf(level)} {...banner}>
     {!!children && <View style={styles.links}>{children}</View>}
   </Banner>
 );

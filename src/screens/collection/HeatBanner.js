@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { Button } from "../../components/controls/Button";
-import { HeatNote } from "../../components/storage/HeatNote";
+import { HeatStrip } from "../../components/storage/HeatStrip";
 import { hideHintToday } from "../../store/heatActions";
 import { selectPlacesAtRisk, selectWasJustDenied } from "../../store/slices/heat.slice";
 import { selectSettings } from "../../store/slices/settings.slice";
@@ -27,14 +27,13 @@ export const HeatBanner = () => {
   if (!hint && !wasDenied) return null;
 
   return (
-    <HeatNote
+    <HeatStrip
       level={hint?.level}
-      title={hint?.title}
-      message={hint ? hint.products : t("heat.settings.denied")}
+      title={hint ? hint.title : t("heat.settings.denied")}
+      message={hint?.products}
       label={hint?.label}
       onPress={() => navigation.navigate("Storage")}
-    >
-      <Button kind="link" title={t("heat.hint.hide")} onPress={() => attempt(hideHintToday())} />
-    </HeatNote>
+      action={<Button kind="link" title={t("heat.hint.hide")} onPress={() => attempt(hideHintToday())} />}
+    />
   );
 };

@@ -6,6 +6,7 @@ import { Button } from "../../components/controls/Button";
 import { Icon } from "../../components/controls/Icon";
 import { Text } from "../../components/controls/Text";
 import { Touchable } from "../../components/controls/Touchable";
+import { lookOf } from "../../components/storage/heatLook";
 import { placeIcon } from "../../data/placeIcons";
 import { radii, space, tones } from "../../data/theme";
 import { sensitiveFirst } from "../../rules/heat";
@@ -23,10 +24,10 @@ export const WarmPlaceCard = ({ place, advice: { level, highC, cabinC, unopened 
   const move = useMoveProducts();
   const products = useMemo(() => sensitiveFirst(place.opened.length > 0 ? place.opened : place.products), [place]);
   const count = products.length;
-  const { text, fill } = tones[level === "hot" ? "warn" : "quiet"];
+  const { text, fill } = tones[lookOf(level).tone];
   const sentences = [
-    cabinC != null && t("heat.card.cabin", { temperature: degrees(cabinC) }),
     level && t(`heat.card.${level}Advice`, { count, temperature: degrees(highC) }),
+    cabinC != null && t("heat.card.cabin", { temperature: degrees(cabinC) }),
     unopened > 0 && t("heat.card.unopened", { count: unopened }),
   ];
 
@@ -52,9 +53,11 @@ export const WarmPlaceCard = ({ place, advice: { level, highC, cabinC, unopened 
           .map(({ name }) => name)
           .join(" · ")}
       </Text>
-      <Text variant="small" color={text}>
-        {sentences.filter(Boolean).join(" ")}
-      </Text>
+      {sentences.filter(Boolean).map((sentence) => (
+        <Text key={sentence} variant="small" color={text} style={styles.sentence}>
+          {sentence}
+        </Text>
+      ))}
       <View style={styles.bottom}>
         {products.slice(0, count > MOST_PICTURED ? MOST_PICTURED - 1 : count).map((product) => (
           <ProductThumbnail key={product.id} product={product} />
@@ -87,6 +90,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: space.sm,
   },
+  sentence: { paddingTop: space.xs },
   shrinking: { flexShrink: 1 },
   bottom: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: space.sm, paddingTop: space.sm },
   move: { marginLeft: "auto" },
