@@ -24,7 +24,13 @@ test("a paid user exports a CSV with a row for each product, and a page to print
   assert.match(name, /^makeup-inventory-[\d-]{10}\.csv$/);
   assert.deepEqual(data.map(({ id }) => id).sort(), kept.map(({ id }) => id).sort());
 
+  await app.page.evaluate(() => {
+    const listen = ({ target }) =>
+      target.contentWindow?.addEventListener("beforeprint", () => (window.wasPrinted = true));
+    document.addEventListener("load", listen, true);
+  });
   await app.press("Export PDF");
+  await app.page.waitForFunction(() => window.wasPrinted);
   const frame = app.page.frameLocator("#print-frame");
   await frame.getByText(HOSTILE_NAME).waitFor({ state: "attached" });
   assert.equal(await frame.locator("tbody tr").count(), kept.length);

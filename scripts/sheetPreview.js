@@ -115,6 +115,7 @@ const preview = async () => {
       ...result.problems.map((problem) => ({
         row: problem.row,
         column: problem.column,
+        text: problem.text,
         message: describeProblem(problem, t),
       })),
     ],

@@ -1,3 +1,4 @@
+import { photoPath } from "../rules/photos.js";
 import { TYPE_NAMES } from "../rules/recordTypes.js";
 import { isAmong } from "./tables.js";
 
@@ -37,6 +38,12 @@ export const list = (tx) =>
 /** A Map from each pooled photo that some backup names to its checksum. */
 export const pooledPhotos = async (tx) =>
   new Map(await tx.rows("key, value", "(SELECT DISTINCT key, value FROM backup, json_each(backup.photos))"));
+
+/** The photo records whose files a backup does not hold. */
+export const photosLeftOut = async (tx, backupId) => {
+  const held = JSON.parse((await tx.first("SELECT photos FROM backup WHERE id = ?", [backupId])).photos);
+  return (await keptRecords(tx, "photo")).filter((photo) => !(photoPath(photo) in held));
+};
 
 export const add = (tx, { id, kind, createdAt, fileUri, productCount, fingerprint: taken, photos }) =>
   tx.run("INSERT INTO backup VALUES (?, ?, ?, ?, ?, ?, ?)", [

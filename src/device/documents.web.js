@@ -5,7 +5,9 @@ const PRINT_FRAME = "print-frame";
 const loadFrame = (html) =>
   new Promise((resolve) => {
     document.getElementById(PRINT_FRAME)?.remove();
-    const frame = Object.assign(document.createElement("iframe"), { id: PRINT_FRAME, srcdoc: html, hidden: true });
+    const frame = Object.assign(document.createElement("iframe"), { id: PRINT_FRAME, srcdoc: html, tabIndex: -1 });
+    // Firefox prints nothing from a frame that is not displayed.
+    frame.style.cssText = "position: fixed; width: 0; height: 0; border: 0; visibility: hidden";
     frame.setAttribute("sandbox", "allow-same-origin allow-modals");
     frame.onload = () => resolve(frame);
     document.body.append(frame);

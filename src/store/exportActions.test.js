@@ -84,6 +84,7 @@ describe("CSV", () => {
       text: (rule) => (rule.options ? fc.constantFrom(...rule.options) : anyText),
       integer: (rule) => fc.oneof(fc.nat(5), fc.nat()).filter((value) => !rule.problem(value)),
       day: () => fc.nat(40_000).map((days) => addDays("1990-01-01", days)),
+      flag: () => fc.boolean(),
       instant: () => fc.integer({ min: 0, max: 4e12 }),
     };
     const fields = Object.entries(RECORD_TYPES.product).map(([name, rule]) => {

@@ -51,7 +51,9 @@ const kind = (text, _, product) => {
   const { category, type, exact } = kindIn(text.slice(0, 200)) ?? {};
   // Once the category is known, a type of the user's own is only a note.
   if (!category) return product.category ? { kept: true } : refused("sheets.problem.category");
-  if (product.category && category !== product.category) return refused("sheets.problem.otherCategory");
+  // Most people file sunscreen under skincare.
+  const filedUnder = category === "sunscreen" ? [category, "skincare"] : [category];
+  if (product.category && !filedUnder.includes(product.category)) return refused("sheets.problem.otherCategory");
   return { fields: { category, type: type ?? product.type ?? null }, kept: !exact };
 };
 

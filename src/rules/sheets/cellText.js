@@ -12,6 +12,9 @@ export const cellText = (cell) => {
 
 export const filledCells = (cells) => cells.map(cellText).filter(Boolean);
 
+/** Enough of a row to know it by. */
+export const rowText = (cells) => filledCells(cells).slice(0, 4).join(", ");
+
 /** "A", "B" … "AA", as spreadsheets name their columns. */
 export const columnLetters = (index) =>
   (index >= 26 ? columnLetters(Math.floor(index / 26) - 1) : "") + String.fromCharCode(65 + (index % 26));

@@ -29,6 +29,7 @@ const guessField = ({ header, samples }, headers) => {
   // A 4 among marks out of ten is not four stars.
   if (meaning === "rating" && samples.some((text) => parseFloat(text) > 5)) return instead(EXTRA);
   if (meaning === "name" && headers.filter((other) => headerMeaning(other)?.meaning === "name").length > 1) {
+    if (mostly(samples, (text) => /^#?\d+$/.test(text))) return instead(EXTRA);
     if (mostly(samples, (text) => kindIn(text.slice(0, 200))?.exact)) return instead("type");
   }
   return { field: meaning, rank };

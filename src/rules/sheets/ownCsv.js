@@ -17,6 +17,11 @@ const COMPUTED_COLUMNS = ["useBy", "loggedUses"];
 // there count as part of the pattern, so that taking one off always gives the text back.
 const FORMULA = /^'*(?:[\t\r\n]|\s*[=+\-@＝＋－＠])/;
 
+const FLAGS = new Map([
+  ["true", true],
+  ["false", false],
+]);
+
 const toCell = (value, { kind }) => {
   if (value == null) return null;
   if (kind === "instant") return new Date(value).toISOString();
@@ -25,6 +30,7 @@ const toCell = (value, { kind }) => {
 
 const fromCell = (text, { kind }) => {
   if (kind === "instant") return Date.parse(text);
+  if (kind === "flag") return FLAGS.get(text.toLowerCase());
   if (kind === "integer" || kind === "decimal") return /^[\d.]+$/.test(text) ? Number(text) : NaN;
   return text[0] === "'" && FORMULA.test(text) ? text.slice(1) : text;
 };

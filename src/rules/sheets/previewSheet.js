@@ -1,7 +1,7 @@
 import { TOTAL_WORDS } from "../../data/sheetWords.js";
 import { groupBy } from "../../utils/collections.js";
 import { nameKey } from "../../utils/text.js";
-import { cellText, filledCells } from "./cellText.js";
+import { cellText, filledCells, rowText } from "./cellText.js";
 import { guessColumns, listColumns } from "./columns.js";
 import { studyDates } from "./dates.js";
 import { isOwnHeader, ownColumns } from "./ownCsv.js";
@@ -39,7 +39,14 @@ const splitRows = ({ rows, headerIndex }, hasHeaders) => {
     if ((hasHeaders && index === headerIndex) || !cells.some(cellText)) return;
     const cause = causeFor(cells, index);
     if (!cause) body.push({ row: index + 1, cells });
-    else problems.push({ row: index + 1, column: null, outcome: "leftOut", key: `sheets.problem.${cause}` });
+    else
+      problems.push({
+        row: index + 1,
+        column: null,
+        text: rowText(cells),
+        outcome: "leftOut",
+        key: `sheets.problem.${cause}`,
+      });
   });
   return { headerCells, isOwn, body, problems };
 };
@@ -105,9 +112,6 @@ export const previewSheet = (table, answers, { owned, today, now }) => {
   return { isOwn, columns, needs, entries, problems: problems.sort((a, b) => a.row - b.row) };
 };
 
-/** A problem in words: `cause` says what is wrong, and `outcome` what becomes of the text. */
-export const describeProblem = ({ key, values, text, outcome }, t) => {
-  const cause = t(key, values);
-  const shown = text?.length > 60 ? `${[...text].slice(0, 60).join("")}…` : text;
-  return t(`sheets.outcome.${outcome}`, { cause, text: shown });
-};
+/** A problem in words: what is wrong, and what becomes of the text. */
+export const describeProblem = ({ key, values, outcome }, t) =>
+  t(`sheets.outcome.${outcome}`, { cause: t(key, values) });

@@ -132,6 +132,20 @@ describe("columns and questions", () => {
     expect(fieldsOf(await previewOf("Product,Name\nMascara,Big Lash"))).toEqual({ Product: "type", Name: "name" });
   });
 
+  test("beside Name, an Item column of numbers is no name", async () => {
+    expect(fieldsOf(await previewOf("Item #,Name\n1,Big Lash"))).toEqual({ "Item #": "extra", Name: "name" });
+  });
+
+  test("a type refines its category, and never overrules it", async () => {
+    const { products, problems } = await previewOf("Name,Category,Type\nA,Lips,Gloss\nB,Skincare,SPF\nC,Hair,Serum");
+    expect(products).toMatchObject([
+      { category: "makeup", type: "lipGloss" },
+      { category: "sunscreen" },
+      { category: "haircare", type: null, notes: "Type: Serum" },
+    ]);
+    expect(problems).toMatchObject([{ row: 4, key: "sheets.problem.otherCategory" }]);
+  });
+
   test("the user can name the columns, and a field moves with the choice", async () => {
     const file = "Thing,Who\nBig Lash,Noir";
     expect(await previewOf(file)).toMatchObject({ needs: { name: true }, products: [] });

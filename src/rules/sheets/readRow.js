@@ -1,7 +1,7 @@
 import { entryProblems, newProduct } from "../product.js";
 import { RECORD_TYPES } from "../recordTypes.js";
 import { CELL_READERS } from "./cellReaders.js";
-import { cellText, rawText } from "./cellText.js";
+import { cellText, rawText, rowText } from "./cellText.js";
 import { EXTRA, LEFT_OUT } from "./columns.js";
 import { readOwnCell } from "./ownCsv.js";
 import { kindIn } from "./phrases.js";
@@ -76,7 +76,7 @@ export const readRow = (cells, columnsByField, options) => {
 
   const leftOut = (field, problem) => ({
     product: null,
-    problems: [{ column: draft.columnOf(field)?.header ?? null, outcome: "leftOut", ...problem }],
+    problems: [{ column: draft.columnOf(field)?.header ?? null, text: rowText(cells), outcome: "leftOut", ...problem }],
     open: {},
   });
   if (!fields.name) return leftOut("name", { key: "sheets.problem.noName" });

@@ -32,7 +32,7 @@ export const EntryRow = ({ entry: { row, product, isOwned }, isTicked, onToggle 
       end={isOwned ? <Badge title={t("sheets.entry.skipped")} /> : <Tick checked={isTicked} />}
       {...(!isOwned && choice)}
     >
-      <ProductLine product={product} />
+      <ProductLine wrap product={product} />
       <Text variant="caption" muted>
         {isOwned ? t("sheets.entry.owned") : facts.filter(Boolean).join(" · ")}
       </Text>

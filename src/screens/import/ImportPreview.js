@@ -1,5 +1,6 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { Button } from "../../components/controls/Button";
 import { Choices } from "../../components/controls/Choices";
@@ -81,10 +82,14 @@ export const ImportPreview = ({ choices, onImported, onStartAgain }) => {
       scroll={false}
       right={<IconButton icon="file-replace-outline" label={t("sheets.another")} onPress={onStartAgain} />}
       top={
-        <Text variant="small" centered numberOfLines={3}>
-          <Text variant="strong">{file.name}</Text>
-          {`\n${tally.filter(Boolean).join(" · ")}`}
-        </Text>
+        <View>
+          <Text variant="strong" centered numberOfLines={1}>
+            {file.name}
+          </Text>
+          <Text variant="small" centered numberOfLines={2}>
+            {tally.filter(Boolean).join(" · ")}
+          </Text>
+        </View>
       }
       footer={
         <>

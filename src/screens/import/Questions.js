@@ -14,6 +14,16 @@ export const Questions = ({ choices: { file, table, open, answer }, preview: { n
   const format = useFormat();
   const ask = useAsk();
 
+  const askSheet = async () => {
+    const options = file.tables.map(({ name, size }, value) => ({
+      value,
+      title: name,
+      subtitle: t("sheets.rows", { count: size }),
+    }));
+    const index = await ask.choose({ title: file.name, options, selected: file.tables.indexOf(table) });
+    if (index !== undefined && file.tables[index] !== table) open(file, file.tables[index]);
+  };
+
   const askCategory = async () => {
     const options = CATEGORIES.map((value) => ({
       value,
@@ -32,17 +42,10 @@ export const Questions = ({ choices: { file, table, open, answer }, preview: { n
   return (
     <>
       {file.tables.length > 1 && (
-        <Choices
-          scroll
-          label={t("sheets.ask.sheet")}
-          options={file.tables.map(({ name }) => ({ value: name, title: name, icon: "table" }))}
+        <SelectField
+          label={t("sheets.ask.sheet", { total: file.tables.length })}
           value={table.name}
-          onChange={(name) =>
-            open(
-              file,
-              file.tables.find((other) => other.name === name)
-            )
-          }
+          onPress={askSheet}
         />
       )}
       {columns

@@ -44,7 +44,7 @@ export const saveBackupFile = (onProgress) => async (_, getState, services) => {
   const result = await backupJob(services, NOT_WRITTEN, async () => {
     const records = await db.read(db.backups.allKeptRecords);
     if (isEmpty(records)) throw new Refusal("backups.outcome.empty");
-    const present = await presentPhotos(device.files, records);
+    const present = await presentPhotos(device.files, records.photo);
     refuseLargeBackup(present.reduce((total, { size }) => total + size, 0));
     const photos = present.map(({ name }) => ({ name, read: () => device.files.read(name) }));
     await writeVerified(device.files, path, { records, photos, createdAt: clock.now() }, onProgress);

@@ -81,6 +81,15 @@ test("when the collection has halved, the last good backup stays among the seven
   expect(await contentOf(world)).toEqual(before);
 });
 
+test("a photo file that arrives after its record counts as a change", async () => {
+  const world = await createWorld({ paid: true });
+  const { photo } = await fillCollection(world);
+  await world.device.images.remove(photo);
+  expect([await world.dispatch(backUpNow()), await world.dispatch(backUpNow())]).toEqual(["taken", "unchanged"]);
+  await world.device.files.write(photoPath(photo), Uint8Array.of(1));
+  expect(await world.dispatch(backUpNow())).toBe("taken");
+});
+
 test("a failed daily backup is shown until one succeeds", async () => {
   const world = await createWorld({ paid: true });
   await world.addProducts([{}]);

@@ -28,7 +28,7 @@ export const readFromPool = (files) => async (name) =>
 /** `{ name, size }` of each photo file. A photo that is still on its way from another device has none. */
 export const presentPhotos = async (files, records) => {
   const photos = [];
-  for (const name of records.photo.map(photoPath)) photos.push({ name, size: await files.size(name) });
+  for (const name of records.map(photoPath)) photos.push({ name, size: await files.size(name) });
   return photos.filter(({ size }) => size != null);
 };
 
@@ -75,6 +75,10 @@ const poolPhotos = async ({ db, device: { files } }, photos, onProgress) => {
   return checksums;
 };
 
+// Sync can bring a photo's file long after its record, which changes no fingerprint.
+const isComplete = async (tx, { db, device: { files } }, { id, fileUri }) =>
+  (await files.exists(fileUri)) && (await presentPhotos(files, await db.backups.photosLeftOut(tx, id))).length === 0;
+
 /**
  * Adds a backup of `kind` to the list, unless the collection is empty or the newest of that kind already holds it.
  * Gives the `outcome`, and the `fingerprint` of the collection that it saw.
@@ -84,13 +88,17 @@ export const keepBackup = async (services, kind, onProgress) => {
   const { fingerprint, records } = await db.read(async (tx) => {
     const seen = await db.backups.fingerprint(tx);
     const newest = (await db.backups.list(tx)).find((backup) => backup.kind === kind);
-    const isHeld = newest?.fingerprint === seen && (await device.files.exists(newest.fileUri));
+    const isHeld = newest?.fingerprint === seen && (await isComplete(tx, services, newest));
     return { fingerprint: seen, records: isHeld ? null : await db.backups.allKeptRecords(tx) };
   });
   if (!records) return { outcome: "unchanged", fingerprint };
   if (isEmpty(records)) return { outcome: "empty", fingerprint };
 
-  const checksums = await poolPhotos(services, await presentPhotos(device.files, records), stretch(onProgress, 0, 0.3));
+  const checksums = await poolPhotos(
+    services,
+    await presentPhotos(device.files, records.photo),
+    stretch(onProgress, 0, 0.3)
+  );
   const id = device.newId();
   const backup = { id, kind, createdAt: clock.now(), fileUri: `${FOLDER}/${id}.tar`, fingerprint, photos: checksums };
   const photos = Object.entries(checksums).map(([name, checksum]) => ({ name, checksum }));
