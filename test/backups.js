@@ -3,10 +3,16 @@ import { photoPath } from "../src/rules/photos.js";
 import { TYPE_NAMES } from "../src/rules/recordTypes.js";
 import { saveBackupFile } from "../src/store/backups/backupActions.js";
 import { openBackupFile, openListedBackup, restoreBackup } from "../src/store/backups/restoreActions.js";
+import { deleteProducts, purgeProducts } from "../src/store/productActions.js";
 
 export const addPhoto = async (world, ownerId) => {
   const photo = await world.device.images.store(localPicture());
   return (await world.put("photo", [{ ...photo, ownerType: "product", ownerId, order: 0, isolated: false }]))[0];
+};
+
+export const eraseProducts = async (world, ids) => {
+  await world.dispatch(deleteProducts(ids));
+  await world.dispatch(purgeProducts(ids));
 };
 
 /** Gives a world some of every type of record. */

@@ -1,3 +1,4 @@
+import { thumbnailPath } from "../rules/photos.js";
 import { inventoryPage } from "../rules/sheets/inventoryPage.js";
 import { productsCsv } from "../rules/sheets/ownCsv.js";
 import { Refusal } from "../utils/refusal.js";
@@ -25,11 +26,14 @@ export const exportCsv =
   };
 
 // iOS cannot print a file's address, so each cover goes inside the page. One that cannot be read leaves a plain tile.
-const inlineCovers = async (state, products, images, onProgress) => {
+const inlineCovers = async (state, products, { files, images }, onProgress) => {
   const covered = products.filter(({ id }) => selectCover(state, id));
   const pictures = new Map();
   for (const [index, { id }] of covered.entries()) {
-    const picture = await images.inline(selectCover(state, id), { maxSide: PICTURE_SIDE }).catch(() => null);
+    const cover = selectCover(state, id);
+    // The thumbnail decodes far sooner than the photo, which serves when there is none yet.
+    const source = { ...cover, uri: await files.address(thumbnailPath(cover)) };
+    const picture = await images.inline(source, { maxSide: PICTURE_SIDE }).catch(() => null);
     pictures.set(id, picture?.uri);
     onProgress?.((index + 1) / covered.length);
   }
@@ -44,7 +48,7 @@ export const exportPdf =
     requireFeature(state, "export");
     const products = selectKeptProducts(state);
     if (products.length === 0) throw new Refusal("sheets.export.empty");
-    const pictures = await inlineCovers(state, products, device.images, onProgress);
+    const pictures = await inlineCovers(state, products, device, onProgress);
     await device.documents.print({
       html: inventoryPage(products, { t, format, today: selectToday(state), usesOf: usesIn(state), pictures }),
       name: datedName("inventory", clock),

@@ -1,8 +1,16 @@
-import { addPhoto, contentOf, fillCollection, listed, restoreListed, savedFile } from "../../../test/backups.js";
+import {
+  addPhoto,
+  contentOf,
+  eraseProducts,
+  fillCollection,
+  listed,
+  restoreListed,
+  savedFile,
+} from "../../../test/backups.js";
 import { createWorld } from "../../../test/world.js";
 import { photoPath } from "../../rules/photos.js";
 import { FREE_ENTITLEMENT, PLAN_NEEDED } from "../../rules/plan.js";
-import { purgeProducts, updateProduct } from "../productActions.js";
+import { updateProduct } from "../productActions.js";
 import { appResumed } from "../slices/app.slice.js";
 import { selectBackups, selectDailyBackupFailed } from "../slices/backups.slice.js";
 import { planKnown } from "../slices/plan.slice.js";
@@ -56,7 +64,7 @@ test("the newest seven stay, and a pooled photo goes with the last backup that n
   const photos = [await addPhoto(world, kept.id), await addPhoto(world, gone.id)];
   const [keptPath, gonePath] = photos.map((photo) => `backups/${photoPath(photo)}`);
   await nextDay(world);
-  await world.dispatch(purgeProducts([gone.id]));
+  await eraseProducts(world, [gone.id]);
   await editDaily(world, kept.id, 6);
   expect(backupFiles(world)).toContain(gonePath);
   await editDaily(world, kept.id, 1);
@@ -72,7 +80,10 @@ test("when the collection has halved, the last good backup stays among the seven
   const photo = await addPhoto(world, rest[0].id);
   await editDaily(world, first.id, 3);
   const before = await contentOf(world);
-  await world.dispatch(purgeProducts(rest.map(({ id }) => id)));
+  await eraseProducts(
+    world,
+    rest.map(({ id }) => id)
+  );
   await world.device.images.remove(photo);
   await editDaily(world, second.id, 10);
   const backups = await listed(world, "daily");

@@ -1,10 +1,18 @@
 // Fails each file and database call of a backup and of a restore in turn.
-import { addPhoto, contentOf, fillCollection, listed, openFile, savedFile } from "../../../test/backups.js";
+import {
+  addPhoto,
+  contentOf,
+  eraseProducts,
+  fillCollection,
+  listed,
+  openFile,
+  savedFile,
+} from "../../../test/backups.js";
 import { connectInNode } from "../../../test/nodeSqlite.js";
 import { createWorld } from "../../../test/world.js";
 import { readBackup } from "../../rules/backups/readBackup.js";
 import { Refusal } from "../../utils/refusal.js";
-import { purgeProducts, updateProduct } from "../productActions.js";
+import { updateProduct } from "../productActions.js";
 import { backUpNow, saveBackupFile } from "./backupActions.js";
 import { readFromPool } from "./backupFiles.js";
 import { restoreBackup } from "./restoreActions.js";
@@ -85,7 +93,7 @@ describe.each([
       for (let day = 0; day < 7; day++) {
         await world.dispatch(updateProduct(id, { notes: `Day ${day}` }));
         await world.dispatch(backUpNow());
-        if (day === 0) await world.dispatch(purgeProducts([doomed.id]));
+        if (day === 0) await eraseProducts(world, [doomed.id]);
       }
       await addPhoto(world, id);
       const [content, earlier] = [await contentOf(world), await listed(world, "daily")];
