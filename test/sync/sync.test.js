@@ -91,6 +91,16 @@ describe("syncing a collection", () => {
     assert.deepEqual([b.product(id).notes, offered(b)], ["later\n\nearlier", undefined]);
   });
 
+  test("a device that loses a conflict holds its version from that same answer on", async () => {
+    const { a, b, id } = await sharing();
+    await later(a, updateProduct(id, { notes: "earlier" }));
+    await later(b, updateProduct(id, { notes: "later" }));
+    await b.sync();
+    a.network = (request, send) => send().finally(() => request.method === "POST" && (a.network = LOST));
+    await a.sync();
+    assert.equal(a.select(selectLosingVersion, a.product(id)).content.notes, "earlier");
+  });
+
   test("a device whose clock is a day ahead adopts the server's stamp", async () => {
     const fast = await createSyncDevice(server, { key: newKey(), clock: { now: () => clock.now() + DAY_MS } });
     const [{ id }] = await fast.addProducts([{}]);
@@ -129,6 +139,20 @@ describe("syncing a collection", () => {
       await assertSame(a, b);
     });
   }
+
+  test("clearing up after a purge does not hide a restore that is still to arrive", async () => {
+    const { a, b, id } = await sharing();
+    const c = await createSyncDevice(server, { key: (await a.device.identity.loadSession()).key, clock });
+    await c.sync();
+    await c.addUse(id);
+    await later(a, deleteProducts([id]));
+    await settle(a, b);
+    await later(b, undeleteProducts([id]), DAY_MS);
+    await later(a, purgeExpired(), 31 * DAY_MS);
+    await settle(a, c);
+    await settle(b, a, c);
+    assert.deepEqual(await counts(a), { products: 1, uses: 1, photos: 1 });
+  });
 
   test("a server restored from an old copy gets everything again, even after its counter has caught up", async () => {
     const own = await startSyncServer({ clock });

@@ -145,6 +145,12 @@ export const finishPurges =
   () =>
   async (dispatch, _, { db }) => {
     if ((await db.read(db.sync.purgedWithLeftovers)).length === 0) return false;
-    await dispatch(commit(async (tx) => db.collection.eraseProducts(tx, await db.sync.purgedWithLeftovers(tx)), true));
+    const eraseLeftovers = async (tx) => {
+      const tombstones = await tx.get("product", await db.sync.purgedWithLeftovers(tx));
+      await db.collection.eraseProducts(tx, idsOf(tombstones));
+      // Stamped anew, a tombstone would outrank a restore that another device has yet to send.
+      await tx.putStamped("product", tombstones);
+    };
+    await dispatch(commit(eraseLeftovers, true));
     return true;
   };
