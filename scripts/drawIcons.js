@@ -2,6 +2,7 @@
 import { readFile } from "node:fs/promises";
 import { fileURLToPath } from "node:url";
 import { chromium } from "playwright-core";
+import { findChromium } from "../e2e/harness.js";
 
 const ASSETS = new URL("../assets/", import.meta.url);
 
@@ -22,7 +23,7 @@ const PICTURES = [
 ];
 
 const drawing = await readFile(new URL("icon.svg", ASSETS), "utf8");
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM ?? "/usr/bin/chromium" });
+const browser = await chromium.launch({ executablePath: findChromium() });
 try {
   for (const { name, size, css } of PICTURES) {
     const page = await browser.newPage({ viewport: { width: size, height: size } });

@@ -1,11 +1,11 @@
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useCallback, useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { sizes, space } from "../../data/theme";
 import { shadeRows } from "../../rules/shades";
 import { ColorRail } from "./ColorRail";
-import { SwatchRow } from "./SwatchRow";
+import { ChosenSwatch, SwatchRow } from "./SwatchRow";
 
 const ROOMY_CELL = 68;
 const MOST_ROOMY = 60;
@@ -47,40 +47,43 @@ export const SwatchGrid = ({ products, selectedId, onSelect }) => {
   const scrollTo = (wanted) => list.current?.scrollToOffset({ offset: Math.max(0, wanted), animated: false });
 
   // A new filter starts at the top, and the chosen swatch is never left behind the panel that it opens.
-  useEffect(() => scrollTo(0), [rows.length]);
+  useEffect(() => void scrollTo(0), [rows.length]);
   useEffect(() => {
     const top = selectedRow * cell;
     const isHidden = top < offset.current - cell / 2 || top + cell / 2 > offset.current + height;
     if (selectedRow >= 0 && height > 0 && isHidden) scrollTo(top - (height - cell) / 2);
   }, [selectedRow, rows.length, cell, height]);
 
-  const onScroll = ({ nativeEvent }) => {
-    offset.current = nativeEvent.contentOffset.y;
-    if (hasRail) setPercent(Math.max(0, Math.min(100, Math.round((offset.current / travel) * 100))));
-  };
+  const onScroll = useCallback(
+    ({ nativeEvent }) => {
+      offset.current = nativeEvent.contentOffset.y;
+      if (hasRail) setPercent(Math.max(0, Math.min(100, Math.round((offset.current / travel) * 100))));
+    },
+    [hasRail, travel]
+  );
+
+  const renderRow = useCallback(
+    ({ item }) => <SwatchRow products={item} cell={cell} onSelect={onSelect} />,
+    [cell, onSelect]
+  );
 
   return (
     <View style={styles.grid} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
-      <FlashList
-        ref={list}
-        role="radiogroup"
-        aria-label={t("shades.title")}
-        data={rows}
-        renderItem={({ item, index }) => (
-          <SwatchRow
-            products={item}
-            cell={cell}
-            selectedId={index === selectedRow ? selectedId : null}
-            onSelect={onSelect}
-          />
-        )}
-        onScroll={onScroll}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={STAY_PUT}
-        showsVerticalScrollIndicator={!hasRail}
-        contentContainerStyle={styles.content}
-      />
+      <ChosenSwatch value={selectedId}>
+        <FlashList
+          ref={list}
+          role="radiogroup"
+          aria-label={t("shades.title")}
+          data={rows}
+          renderItem={renderRow}
+          onScroll={onScroll}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode="on-drag"
+          maintainVisibleContentPosition={STAY_PUT}
+          showsVerticalScrollIndicator={!hasRail}
+          contentContainerStyle={styles.content}
+        />
+      </ChosenSwatch>
       {hasRail && <ColorRail stops={stops} percent={percent} onChange={(to) => scrollTo((to / 100) * travel)} />}
     </View>
   );

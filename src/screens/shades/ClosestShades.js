@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useEffect, useMemo, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/controls/IconButton";
@@ -16,6 +16,9 @@ const SHOWN = 6;
 export const ClosestShades = ({ target, among, onOpen, onClose }) => {
   const { t } = useTranslation();
   const matches = useMemo(() => closestShades(target, among, SHOWN), [target, among]);
+  const scroller = useRef(null);
+
+  useEffect(() => void scroller.current.scrollTo({ y: 0, animated: false }), [target.id]);
 
   return (
     <View style={styles.panel}>
@@ -30,7 +33,7 @@ export const ClosestShades = ({ target, among, onOpen, onClose }) => {
         </Touchable>
         <IconButton icon="close" label={t("common.close")} onPress={onClose} />
       </Column>
-      <ScrollView keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
         <Column style={styles.matches}>
           {matches.map(({ product, distance }, place) => (
             <ProductRow
