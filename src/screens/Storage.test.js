@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { createPhone, fill, press, pressRole, settle, showApp } from "../../test/phone";
 import { createWeatherStandIn, failWith, SERVER_URL } from "../../test/weather";
-import { checkHeat, loadHeatHistory, LOCATION_TIMEOUT_MS } from "../store/heatActions";
+import { loadHeatHistory } from "../store/heatActions";
+import { checkHeat, LOCATION_TIMEOUT_MS } from "../store/heatCheck";
 import { selectProduct } from "../store/slices/products.slice";
 import { saveSettings, selectSettings } from "../store/slices/settings.slice";
 

@@ -1,6 +1,6 @@
 import { createWorld } from "../../test/world.js";
 import { moveToPlace, renamePlace, setPlaceKind } from "./placeActions.js";
-import { purgeProducts } from "./productActions.js";
+import { deleteProducts, purgeProducts } from "./productActions.js";
 import { selectPlaces } from "./slices/places.slice.js";
 import { selectProduct } from "./slices/products.slice.js";
 
@@ -63,6 +63,7 @@ test("a merge counts as a move only into another kind of place", async () => {
 test("undoing a rename passes over a product purged since", async () => {
   const world = await setUp();
   const { undo } = await world.dispatch(renamePlace("Drawer", "Box"));
+  await world.dispatch(deleteProducts(["old"]));
   await world.dispatch(purgeProducts(["old"]));
   await world.dispatch(undo);
   expect(world.places()).toEqual(AT_FIRST);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { useSelector } from "react-redux";
 import { Button } from "../../components/controls/Button";
 import { HeatNote } from "../../components/storage/HeatNote";
-import { checkHeat } from "../../store/heatActions";
+import { checkHeat } from "../../store/heatCheck";
 import { selectNoReadingReason } from "../../store/slices/heat.slice";
 import { useAttempt } from "../hooks/useAttempt";
 import { useHeatSwitch } from "../hooks/useHeatSwitch";

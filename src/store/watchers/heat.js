@@ -1,4 +1,4 @@
-import { checkHeat, refreshHeat } from "../heatActions.js";
+import { checkHeat, refreshHeat } from "../heatCheck.js";
 import { appResumed } from "../slices/app.slice.js";
 import { selectNeedsWeather } from "../slices/heat.slice.js";
 import { recordsCommitted } from "../slices/records.slice.js";

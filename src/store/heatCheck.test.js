@@ -2,18 +2,10 @@ import { createWeatherStandIn, failWith, SERVER_URL } from "../../test/weather.j
 import { createWorld } from "../../test/world.js";
 import { dayOf } from "../utils/days.js";
 import { breathe } from "../utils/tasks.js";
-import {
-  checkHeat,
-  claimHeatOffer,
-  hideHintToday,
-  loadHeatHistory,
-  LOCATION_TIMEOUT_MS,
-  refreshHeat,
-  turnOffHeatCheck,
-  turnOnHeatCheck,
-} from "./heatActions.js";
+import { claimHeatOffer, hideHintToday, loadHeatHistory, turnOffHeatCheck, turnOnHeatCheck } from "./heatActions.js";
+import { checkHeat, LOCATION_TIMEOUT_MS, refreshHeat } from "./heatCheck.js";
 import { moveToPlace, renamePlace, setPlaceKind } from "./placeActions.js";
-import { markOpened, purgeProducts } from "./productActions.js";
+import { deleteProducts, markOpened, purgeProducts } from "./productActions.js";
 import { appResumed, refreshToday } from "./slices/app.slice.js";
 import { selectIsHintHidden, selectNoReadingReason, selectWeather } from "./slices/heat.slice.js";
 import { saveSettings, selectSettings } from "./slices/settings.slice.js";
@@ -203,6 +195,7 @@ describe("history", () => {
     await world.dispatch(setPlaceKind("Toyota", "car"));
     await world.dispatch(checkHeat());
     expect(await world.history()).toHaveLength(1);
+    await world.dispatch(deleteProducts(["car"]));
     await world.dispatch(purgeProducts(["car"]));
     expect(await world.history()).toEqual([]);
   });
