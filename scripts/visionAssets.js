@@ -6,7 +6,10 @@ import { ROOT } from "./run.js";
 const FOLDER = join(ROOT, "public/vendor/vision");
 
 // A phone opens the engine from file://, where iOS refuses fetch but still runs scripts.
-const wrapped = (name, bytes) => `(self.visionAssets ??= {}).${name} = "${bytes.toString("base64")}";\n`;
+const wrapped = (name, bytes, isScript) => {
+  const value = isScript ? `() => {\n${bytes}\nreturn ort;\n}` : `"${bytes.toString("base64")}"`;
+  return `(self.visionAssets ??= {}).${name} = ${value};\n`;
+};
 
 const ASSETS = {
   runtime: {
@@ -54,7 +57,7 @@ export const prepareVisionAssets = async () => {
   await mkdir(FOLDER, { recursive: true });
   for (const [name, asset] of Object.entries(ASSETS)) {
     const bytes = await readChecked(asset);
-    await writeFile(join(FOLDER, `${name}.js`), asset.isScript ? bytes : wrapped(name, bytes));
+    await writeFile(join(FOLDER, `${name}.js`), wrapped(name, bytes, asset.isScript));
   }
   await writeFile(stamp, version);
 };

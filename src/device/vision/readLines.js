@@ -1,33 +1,29 @@
 import { isOtherScript } from "./mendText.js";
-import { lengthOf, tailOf } from "./textLines.js";
+import { lengthOf } from "./textLines.js";
 
 export const LEGIBLE = 0.5;
-const GLANCE_LENGTH = 20;
 
-/**
- * Reads lines in order with `read(line)`, and gives the legible ones with their `text`. Labels repeat themselves in
- * other scripts, which take as long to read and come out as noise. So inside such a passage only the end of each line
- * is glanced at. The lines on its borders are read in full, since an ingredient list often starts halfway along one.
- */
-export const readLines = async (lines, read, report) => {
+/** Shares the lines among `readers`, each of which reads one at a time, and gives them back with their readings. */
+export const readLines = async (lines, readers, report) => {
   const work = lines.reduce((sum, line) => sum + lengthOf(line), 0);
-  const readings = [];
-  const isForeign = (reading) => Boolean(reading) && isOtherScript(reading.text);
+  const waiting = [...lines].sort((a, b) => lengthOf(a) - lengthOf(b));
+  const readings = new Map();
   let done = 0;
 
-  for (const [index, line] of lines.entries()) {
-    const previous = readings[index - 1];
-    const glance =
-      isForeign(previous) && lengthOf(line) > 1.5 * GLANCE_LENGTH && (await read(tailOf(line, GLANCE_LENGTH)));
-    readings.push(isForeign(glance) ? { ...glance, isGlance: true } : await read(line));
-    if (previous?.isGlance && !isForeign(readings[index])) readings[index - 1] = await read(lines[index - 1]);
-    done += lengthOf(line);
-    report(done / work);
-  }
-
-  return lines.flatMap((line, index) => {
-    const { text, confidence, isGlance } = readings[index];
-    const isNoise = isGlance || readings.slice(Math.max(0, index - 1), index + 2).every(isForeign);
-    return isNoise || confidence < LEGIBLE ? [] : { ...line, text };
-  });
+  const keepReading = async (read) => {
+    for (let line = waiting.pop(); line; line = waiting.pop()) {
+      readings.set(line, await read(line));
+      done += lengthOf(line);
+      report(done / work);
+    }
+  };
+  await Promise.all(readers.map(keepReading));
+  return lines.map((line) => ({ ...line, ...readings.get(line) }));
 };
+
+/** Drops illegible lines and passages in other scripts. A list often starts halfway along such a passage's last line. */
+export const withoutNoise = (lines) =>
+  lines.filter(({ confidence }, index) => {
+    const around = lines.slice(Math.max(0, index - 1), index + 2);
+    return confidence >= LEGIBLE && !around.every(({ text }) => isOtherScript(text));
+  });

@@ -1,7 +1,7 @@
 import { decodeText, latinClasses } from "./decodeText.js";
 import { mendText } from "./mendText.js";
 import { resize, toTensor, turn } from "./raster.js";
-import { LEGIBLE, readLines } from "./readLines.js";
+import { LEGIBLE, readLines, withoutNoise } from "./readLines.js";
 import { stripOf, TEXT_PLANES } from "./strip.js";
 import { arrangeRows, findInk, isSideways, lengthOf, tailOf, traceLines } from "./textLines.js";
 
@@ -38,25 +38,31 @@ const standUpright = async (page, read) => {
   return (await legibilityOf(other, read)) > Math.max(asFound, LEGIBLE) ? other : page;
 };
 
-/** Gives the Latin text in a picture, a row to a line, whichever way up the picture is. */
-export const readText = async (picture, models, report) => {
+const findText = async (picture, models, report) => {
   const detector = await models.open("textDetection");
   report(PROGRESS.started);
-  let found = await detect(picture, detector);
-  if (isSideways(findInk(found.map))) found = await detect(turn(picture), detector);
+  const page = await detect(picture, detector);
+  return isSideways(findInk(page.map)) ? detect(turn(picture), detector) : page;
+};
 
-  const recogniser = await models.open("textRecognition");
-  const classes = latinClasses(await models.text("characters"));
-  const read = async (page, line) => decodeText(await recogniser(stripOf(page, line)), classes);
-  const page = await standUpright(found, read);
+/** Gives the Latin text in a picture, a row to a line, whichever way up the picture is. */
+export const readText = async (picture, models, report) => {
+  const [lanes, characters, found] = await Promise.all([
+    models.openLanes("textRecognition"),
+    models.text("characters"),
+    findText(picture, models, report),
+  ]);
+  const classes = latinClasses(characters);
+  const readers = lanes.map((infer) => async (page, line) => decodeText(await infer(stripOf(page, line)), classes));
+  const page = await standUpright(found, readers[0]);
   report(PROGRESS.detected);
 
   const lines = await readLines(
     arrangeRows(linesOf(page)).flat(),
-    (line) => read(page, line),
+    readers.map((read) => (line) => read(page, line)),
     (fraction) => report(PROGRESS.detected + (1 - PROGRESS.detected) * fraction)
   );
-  return arrangeRows(lines)
+  return arrangeRows(withoutNoise(lines))
     .map((row) => mendText(row.map(({ text }) => text).join(" ")))
     .join("\n");
 };

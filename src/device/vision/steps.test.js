@@ -3,7 +3,7 @@ import { findSubject, liftSubject } from "./cutOut";
 import { decodeText, latinClasses } from "./decodeText";
 import { mendText } from "./mendText";
 import { turn } from "./raster";
-import { readLines } from "./readLines";
+import { readLines, withoutNoise } from "./readLines";
 import { arrangeRows, findInk, heightAt, isSideways, traceLines } from "./textLines";
 
 const mapOf = (width, height, isSet) => ({
@@ -83,16 +83,19 @@ describe("reading", () => {
     ["NaCl, HCl, 30ml, PEG-40, 1,2-Hexanediol, Agua de rosas, 50 mL, TEA-lauryl", null],
   ])("look-alikes in %j are mended", (text, mended) => expect(mendText(text)).toBe(mended ?? text));
 
-  test("a passage in another script is skipped, but not a list that starts inside its last line", async () => {
+  test("a passage in another script is dropped, but not a list that starts inside its last line", () => {
     const NOISE = "BnaKHbIe BOnOCbI";
-    const texts = [NOISE, NOISE, NOISE, "CocTaB Ingredients: Aqua", "Glycerin, Talc"];
-    const lines = texts.map((text) => ({ whole: text, left: 0, right: 500, thickness: 5, centre: [] }));
-    const read = jest.fn(async ({ whole, left }) => ({
-      text: left > 0 && whole !== texts[4] ? NOISE : whole,
-      confidence: 1,
-    }));
-    const kept = await readLines(lines, read, () => {});
-    expect(kept.map(({ text }) => text)).toEqual(texts.slice(3));
-    expect(read.mock.calls.filter(([{ whole, left }]) => whole === NOISE && left === 0)).toHaveLength(1);
+    const texts = [NOISE, NOISE, `${NOISE} Aqua`, "Glycerin,", "CyclopentasiloXane"];
+    const lines = [...texts.map((text) => ({ text, confidence: 0.9 })), { text: "smudge", confidence: 0.2 }];
+    expect(withoutNoise(lines).map(({ text }) => text)).toEqual(texts.slice(2));
+  });
+
+  test("lines shared among readers come back in order, with progress to the end", async () => {
+    const lines = [30, 90, 10, 60].map((right) => ({ left: 0, right, thickness: 5 }));
+    const readers = [0, 1].map(() => jest.fn(async ({ right }) => ({ text: String(right) })));
+    const report = jest.fn();
+    expect((await readLines(lines, readers, report)).map(({ text }) => text)).toEqual(["30", "90", "10", "60"]);
+    expect(readers.map(({ mock }) => mock.calls.length)).toEqual([2, 2]);
+    expect(report).toHaveBeenLastCalledWith(1);
   });
 });
