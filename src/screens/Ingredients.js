@@ -6,6 +6,7 @@ import { Button } from "../components/controls/Button";
 import { Field } from "../components/controls/Field";
 import { IconButton } from "../components/controls/IconButton";
 import { useAsk } from "../components/feedback/Dialogs";
+import { EmptyState } from "../components/feedback/EmptyState";
 import { Screen } from "../components/layout/Screen";
 import { Section } from "../components/layout/Section";
 import { RECORD_TYPES } from "../rules/recordTypes";
@@ -95,6 +96,13 @@ export const Ingredients = ({ route, navigation }) => {
         autoCapitalize="none"
         spellCheck={false}
       />
+      {!product && isBlank && (
+        <EmptyState
+          icon="text-recognition"
+          title={t("ingredients.emptyTitle")}
+          message={t("ingredients.emptyMessage")}
+        />
+      )}
       {checked.text.trim() !== "" && !problemOf(checked.text) && (
         <Section
           title={t("ingredients.matches")}

@@ -11,7 +11,7 @@ export const PreviewPane = ({ title, uri, icon, fill = colors.input }) => (
       {uri ? (
         <Image
           source={{ uri }}
-          alt={title}
+          accessibilityLabel={title}
           accessible
           contentFit="contain"
           cachePolicy="none"
