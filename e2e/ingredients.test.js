@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
 import { openApp } from "./harness.js";
+import { addProduct } from "./products.js";
 import { chooseFromLibrary, drawPicture, scanLabel } from "./visionSteps.js";
 
 const LABEL = ["Ingredients: Aqua, Glycerin, Sodium Chloride, Phenoxy-", "ethanol, Methylparaben, Parfum, Citric Acid"];
@@ -64,4 +65,21 @@ test("the engine loads on first use, reads a label either way up, and admits whe
   await chooseFromLibrary(app, { name: "label.jpg", mimeType: "image/jpeg", buffer: Buffer.from("not a picture") });
   await app.role("alert").filter({ hasText: /\w/ }).waitFor();
   assert.match(await app.field("Ingredients").inputValue(), /Glycerin/);
+});
+
+test("a product's matches follow the watchlist", async (t) => {
+  const app = await openApp(t);
+  await addProduct(app, { Name: "Day Cream" });
+  await app.role("tab", /^Safety/).click();
+  await app.press("Add ingredients");
+  await app.field("Ingredients").fill("Aqua, Glycerin, Methylparaben, PEG-40 Stearate, Parfum");
+  await app.press("Save", "Start a watchlist");
+  await app.field("Ingredient to watch").fill("paraben, peg-4, fragrance");
+  await app.press("Add");
+  await app.button("Remove paraben").waitFor();
+  await app.press("Back");
+  await app.see("Part of a word");
+  assert.deepEqual(await highlights(app), ["paraben", "Parfum"]);
+  await app.page.getByTestId("highlight").last().scrollIntoViewIfNeeded();
+  await app.inspect("ingredients-detail");
 });

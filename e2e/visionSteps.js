@@ -61,3 +61,6 @@ export const measureCutOut = (page, address) =>
     const opaque = alphas.filter((alpha) => alpha > 128).length / alphas.length;
     return { width, height, opaque, middle: [...pen.getImageData(width >> 1, height >> 1, 1, 1).data] };
   }, address);
+
+export const measurePreview = async (app) =>
+  measureCutOut(app.page, await app.role("img", "After").getAttribute("src"));
