@@ -5,7 +5,6 @@ import { Row } from "../controls/Row";
 import { Badge } from "../feedback/Badge";
 
 const MOST_WORDS = 5;
-const TONES = { whole: "warn", synonym: "warn", part: "quiet", possible: "quiet" };
 
 export const MatchRow = ({ match: { term, kind, words } }) => {
   const { t } = useTranslation();
@@ -17,7 +16,7 @@ export const MatchRow = ({ match: { term, kind, words } }) => {
       subtitle={kind !== "whole" && t("ingredients.foundAs", { words: shown.join(", ") })}
       end={
         <View style={styles.badge}>
-          <Badge tone={TONES[kind]} title={t(`ingredients.kinds.${kind}`)} />
+          <Badge tone={kind === "possible" ? "quiet" : "warn"} title={t(`ingredients.kinds.${kind}`)} />
         </View>
       }
     />
