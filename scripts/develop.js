@@ -8,6 +8,7 @@ import { EXPO_CLI, ROOT } from "./run.js";
 
 const BACKEND_PORT = 3000;
 const EXPO_PORT = 8081;
+const IS_INTERACTIVE = process.stdout.isTTY && !process.env.CI && !process.env.EXPO_UNSTABLE_HEADLESS;
 
 const isFree = (port) =>
   new Promise((resolve) => {
@@ -40,7 +41,7 @@ export const develop = async (settings = {}) => {
   console.log(`Backend: http://localhost:${server.port}`);
   console.log(`Browser: http://localhost:${expoPort}`);
   console.log(
-    process.stdout.isTTY ? "Phone: scan the QR code below.\n" : "Phone: run this in a terminal to see the QR code.\n"
+    IS_INTERACTIVE ? "Phone: scan the QR code below.\n" : "Phone: run this in a terminal to see the QR code.\n"
   );
   const expo = spawn(process.execPath, [EXPO_CLI, "start", "--port", expoPort, ...process.argv.slice(2)], {
     cwd: ROOT,
@@ -49,7 +50,7 @@ export const develop = async (settings = {}) => {
       EXPO_OFFLINE: "1",
       EXPO_NO_TELEMETRY: "1",
       // Without a terminal nobody can open the desktop debugger, so Expo need not download it.
-      ...(!process.stdout.isTTY && { EXPO_UNSTABLE_HEADLESS: "1" }),
+      ...(!IS_INTERACTIVE && { EXPO_UNSTABLE_HEADLESS: "1" }),
       EXPO_PUBLIC_SERVER_PORT: String(server.port),
       ...process.env,
       ...settings,
