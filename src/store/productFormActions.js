@@ -1,6 +1,7 @@
 import { isCurrency } from "../rules/money.js";
 import { newProduct } from "../rules/product.js";
 import { COPIES, readFormValues, toFormValues } from "../rules/productForm.js";
+import { indexById } from "../utils/collections.js";
 import { Refusal } from "../utils/refusal.js";
 import { createQueue } from "../utils/tasks.js";
 import { nameKey } from "../utils/text.js";
@@ -93,7 +94,11 @@ export const saveForm =
           ? editOf((await tx.get("product", [base.id]))[0], fields, readFormValues(initial).fields, clock.now())
           : newProduct({ ...base, ...fields, id: device.newId() }, clock.now());
         const [saved] = await tx.put("product", [edit]);
-        if (!base.id || "photos" in changed) await putOwnerPhotos(tx, "product", saved.id, photos);
+        if (!base.id || "photos" in changed) {
+          const known = indexById(initial.photos);
+          const syncedIn = selectPhotos(getState(), saved.id).filter(({ id }) => !known[id]);
+          await putOwnerPhotos(tx, "product", saved.id, [...photos, ...syncedIn]);
+        }
         if ("reminder" in changed) await putReminderChoice(tx, getState(), saved, values.reminder);
         if (selectRecord(getState(), "wishItem", wishId)) await tx.erase("wishItem", [wishId]);
         return saved;

@@ -76,6 +76,17 @@ test("an edit keeps what changed elsewhere while the form was open", async () =>
   expect(saved).toMatchObject({ storage: "Car", notes: "synced", storedAt });
 });
 
+test("a photo that arrives while the form is open is kept beside the user's new one", async () => {
+  const world = await createWorld();
+  const [{ id }] = await world.addProducts([{}]);
+  const [mine, theirs] = [
+    await world.device.images.store(localPicture()),
+    await world.device.images.store(localPicture()),
+  ];
+  await submit(world, { id }, { photos: [mine] }, () => submit(world, { id }, { photos: [theirs] }));
+  expect(world.select(selectPhotos, id)).toMatchObject([{ id: mine.id }, { id: theirs.id }]);
+});
+
 test("Bought again is a fresh unopened copy with photos of its own", async () => {
   const world = await createWorld();
   const photo = await world.device.images.store(localPicture());
