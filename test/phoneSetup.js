@@ -27,3 +27,9 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 1600 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 80 }),
 }));
+
+// Android's pickers are native dialogs, which a test answers through the library's own helper.
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleTimePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialDatePicker", () => ({}));
+jest.mock("@react-native-community/datetimepicker/src/specs/NativeModuleMaterialTimePicker", () => ({}));
