@@ -32,7 +32,7 @@ export const Safety = () => {
           <Button kind="pale" compact title={t("common.retry")} onPress={() => dispatch(checkNotices())} />
         </Banner>
       )}
-      <Banner icon="information-outline" message={t("notices.disclaimer")} />
+      <Banner message={t("notices.disclaimer")} />
       {matches.length > 0 && <Section title={t("notices.matches", { count: matches.length })} />}
     </>
   );

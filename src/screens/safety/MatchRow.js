@@ -25,6 +25,7 @@ export const MatchRow = ({ match: { productId, title, reason, reportDate, basis 
   return (
     <ProductRow
       product={product}
+      end={null}
       label={spoken.filter(Boolean).join(", ")}
       onPress={() => navigation.navigate("Product", { id: productId, tab: "safety" })}
     >
