@@ -8,6 +8,7 @@ import { useAsk } from "../components/feedback/Dialogs";
 import { Screen } from "../components/layout/Screen";
 import { DayDialog } from "../components/uses/DayDialog";
 import { ReadFailure } from "../components/uses/ReadFailure";
+import { weekHolding } from "../rules/calendar";
 import { selectToday } from "../store/slices/app.slice";
 import { selectActiveCount } from "../store/slices/products.slice";
 import { selectOutsideChanges } from "../store/slices/uses.slice";
@@ -29,6 +30,8 @@ export const Today = () => {
   const askDay = async () =>
     pick((await ask.custom(DayDialog, { title: t("uses.today.pickDay"), value: day, max: today })) ?? day);
 
+  const week = useMemo(() => weekHolding(day, today), [day, today]);
+
   // Ticking does not read the day again, which is what keeps the rows still under the finger.
   const revision = useSelector((state) => `${selectOutsideChanges(state)} ${selectActiveCount(state)}`);
   const {
@@ -36,7 +39,7 @@ export const Today = () => {
     failed,
     retry,
   } = useLogQuery(
-    useMemo(() => readDay(day), [day]),
+    useMemo(() => readDay(day, week), [day, week]),
     revision
   );
 
@@ -44,11 +47,11 @@ export const Today = () => {
   return (
     <Screen
       title={titles[day] ?? format.day(day)}
-      scroll={!reading}
+      scroll={failed}
       right={<IconButton icon="calendar-month-outline" label={t("uses.today.pickDay")} onPress={askDay} />}
-      top={<Week day={day} today={today} onSelect={pick} />}
+      top={<Week days={week} day={day} today={today} onSelect={pick} />}
     >
-      {reading ? <DayList reading={reading} today={today} /> : failed ? <ReadFailure onRetry={retry} /> : <Busy />}
+      {failed ? <ReadFailure onRetry={retry} /> : reading ? <DayList reading={reading} today={today} /> : <Busy />}
     </Screen>
   );
 };

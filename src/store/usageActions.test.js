@@ -6,7 +6,7 @@ import { archiveProducts, deleteProducts, purgeProducts, unarchiveProducts, upda
 import { selectProduct } from "./slices/products.slice";
 import { selectUseCount, selectUseCountOn, selectUseSummary } from "./slices/uses.slice";
 import { logUses, moveUse, removeLatestUse, removeUses, repeatDay } from "./usageActions";
-import { loadDayCounts, readDay, readUsesByMonth } from "./usageQueries";
+import { readDay, readUsesByMonth } from "./usageQueries";
 
 const TODAY = "2026-06-15";
 const YESTERDAY = "2026-06-14";
@@ -115,6 +115,7 @@ test("Undo does not bring back a use of a purged product", async () => {
   const { world, ids, log, liveUses } = await setUp();
   const { uses } = await log(ids[0]);
   const { undo } = await world.dispatch(removeUses([uses[0].id]));
+  await world.dispatch(deleteProducts(ids));
   await world.dispatch(purgeProducts(ids));
   await world.dispatch(undo);
   expect(await liveUses()).toEqual([]);
@@ -133,7 +134,7 @@ test("after any run of changes, every count and cost equals a recount of the tab
 
   const check = async (steps) => {
     const { world, ids, liveUses } = await setUp([{ priceMinor: 2400 }, { priceMinor: 0 }, {}]);
-    await world.dispatch(loadDayCounts(days));
+    await world.dispatch(readDay(TODAY, days));
     const undos = [];
     const seen = [];
     const running = [];

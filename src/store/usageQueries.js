@@ -8,39 +8,30 @@ const RECENT_DAYS = 7;
 
 const query =
   (work) =>
-  (dispatch, _, { db }) =>
-    db.read((tx) => work(tx, db.uses, dispatch));
+  (_dispatch, _, { db }) =>
+    db.read((tx) => work(tx, db.uses));
 
-// Dispatching inside the job keeps these counts in order with the writes around them.
-const publishCounts = async (tx, uses, dispatch, days) => {
-  const counts = await uses.countsOn(tx, days);
-  dispatch(dayCountsLoaded(counts));
-  return counts;
-};
-
-/** Makes `selectUseCountOn` and `selectUsedProductCount` work for these days. */
-export const loadDayCounts = (days) => query((tx, uses, dispatch) => publishCounts(tx, uses, dispatch, days));
-
-/** A day's `counts`, the `habit` of the weeks before it, the `lastDay` with uses before it, and the products as they stood. */
-export const readDay = (day) => (dispatch, getState) =>
-  dispatch(
-    query(async (tx, uses) => {
-      const [habit, lastDay] = await Promise.all([
-        uses.habitScores(tx, addDays(day, -HABIT_DAYS), addDays(day, -RECENT_DAYS), addDays(day, -1)),
-        uses.lastDayBefore(tx, day),
-      ]);
-      const counts = await publishCounts(tx, uses, dispatch, lastDay ? [day, lastDay] : [day]);
-      return {
-        day,
-        counts: counts[day],
-        habit,
-        lastDay,
-        lastCounts: counts[lastDay] ?? {},
-        products: selectKeptProducts(getState()),
-        summaries: selectUseSummaries(getState()),
-      };
-    })
-  );
+/**
+ * Gives a day's `counts`, the `habit` of the weeks before it, the `lastDay` with uses before it, and the products as
+ * they stood. It also makes `selectUseCountOn` and `selectUsedProductCount` work for `week`, which holds that day.
+ */
+export const readDay =
+  (day, week = [day]) =>
+  (dispatch, getState) =>
+    dispatch(
+      query(async (tx, uses) => {
+        const [counts, habit, lastDay] = await Promise.all([
+          uses.countsOn(tx, week),
+          uses.habitScores(tx, addDays(day, -HABIT_DAYS), addDays(day, -RECENT_DAYS), addDays(day, -1)),
+          uses.lastDayBefore(tx, day),
+        ]);
+        const lastCounts = lastDay ? (counts[lastDay] ?? (await uses.countsOn(tx, [lastDay]))[lastDay]) : {};
+        // Dispatching inside the job keeps these counts in order with the writes around them.
+        dispatch(dayCountsLoaded(counts));
+        const [products, summaries] = [selectKeptProducts(getState()), selectUseSummaries(getState())];
+        return { day, counts: counts[day], habit, lastDay, lastCounts, products, summaries };
+      })
+    );
 
 export const readUseDays = (productId) => query((tx, uses) => uses.daysOf(tx, productId));
 

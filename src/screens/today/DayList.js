@@ -48,20 +48,23 @@ export const DayList = ({ reading, today }) => {
     [undoable, t]
   );
 
-  const renderItem = ({ item }) =>
-    item.heading ? (
-      <Section title={t(item.heading)} style={styles.heading} />
-    ) : (
-      <DayRow
-        productId={item.id}
-        day={day}
-        showsShade={twins.has(item.name)}
-        isPick={pickIds.includes(item.id)}
-        idleSince={groups.neglected.includes(item) ? summaries[item.id]?.lastDay : null}
-        onAdd={one}
-        onRemove={remove}
-      />
-    );
+  const renderItem = useCallback(
+    ({ item }) =>
+      item.heading ? (
+        <Section title={t(item.heading)} style={styles.heading} />
+      ) : (
+        <DayRow
+          productId={item.id}
+          day={day}
+          showsShade={twins.has(item.name)}
+          isPick={pickIds.includes(item.id)}
+          idleSince={groups.neglected.includes(item) ? summaries[item.id]?.lastDay : null}
+          onAdd={one}
+          onRemove={remove}
+        />
+      ),
+    [t, day, twins, pickIds, groups, summaries, one, remove]
+  );
 
   if (items.length === 0 && !isSearching) {
     return (

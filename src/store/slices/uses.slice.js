@@ -44,7 +44,7 @@ export const selectOutsideChanges = (state) => state.uses.outsideChanges;
 export const selectUseCount = (state, productId) =>
   (selectUseSummary(state, productId)?.count ?? 0) + countPending(state, (use) => use.productId === productId);
 
-/** Needs `loadDayCounts` for that day. */
+/** Needs `readDay` for that day. */
 export const selectUseCountOn = (state, productId, day) =>
   (state.uses.days[day]?.[productId] ?? 0) +
   countPending(state, (use) => use.productId === productId && use.day === day);
