@@ -60,14 +60,18 @@ const fillStorage = async ({ space, parts }) => {
     await new Promise((resolve) => setTimeout(resolve, 100));
   }
 
-  const home = await root.getDirectoryHandle(space, { create: true });
   const folders = {};
-  const waiting = files.flatMap(({ paths, content }) => paths.map((path) => [...path.split("/"), content]));
+  const folderAt = async (names) => {
+    if (names.length === 0) return root;
+    const create = (parent) => parent.getDirectoryHandle(names.at(-1), { create: true });
+    return (folders[names] ??= folderAt(names.slice(0, -1)).then(create));
+  };
+  const waiting = files.flatMap(({ paths, content }) => paths.map((path) => [[space, ...path.split("/")], content]));
   const writeWaiting = async () => {
     while (waiting.length > 0) {
-      const [folder, name, content] = waiting.pop();
-      folders[folder] ??= home.getDirectoryHandle(folder, { create: true });
-      await fill(await (await folders[folder]).getFileHandle(name, { create: true }), content);
+      const [names, content] = waiting.pop();
+      const folder = await folderAt(names.slice(0, -1));
+      await fill(await folder.getFileHandle(names.at(-1), { create: true }), content);
     }
   };
   await Promise.all(Array.from({ length: AT_ONCE }, writeWaiting));

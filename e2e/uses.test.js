@@ -42,6 +42,7 @@ test("Value ranks each currency apart", async (t) => {
   await app.button(/^Taupe Single Shadow.*\$4\.00/).waitFor();
   await app.inspect("value");
   await app.page.setViewportSize({ width: 320, height: 2400 });
+  await app.page.waitForFunction(() => document.querySelector("[role=img] svg").getBoundingClientRect().right <= 300);
   await app.inspect("value-narrow");
   await app.role("radio", "EUR").click();
   await app.button(/^Riviera Bronzer.*€1\.14/).waitFor();
@@ -144,4 +145,21 @@ test("uses stay on their day across both clock changes and a flight", async (t) 
     await app.button(/October 26, 2025, 2 uses/).waitFor();
     await app.see("Mar 30, 2025");
   }
+});
+
+test("the screens hold at twice the text size", async (t) => {
+  const app = await openSeeded(t, { now, path: "/today", args: ["--blink-settings=defaultFontSize=32"] });
+  const fits = async (name) => {
+    await app.inspect(name);
+    assert.ok(await app.page.evaluate(() => document.documentElement.scrollWidth <= innerWidth), name);
+  };
+  await app.press("Same as yesterday");
+  await app.see("10 used");
+  await fits("today-large-text");
+  await app.goto("/value");
+  await app.role("img", /October 2026: \d+ uses/).scrollIntoViewIfNeeded();
+  await fits("value-large-text");
+  await app.goto(`${detailOf(0)(app.collection)}/uses`);
+  await app.button(/October 28, 2026, 1 use/).waitFor();
+  await fits("history-large-text");
 });
