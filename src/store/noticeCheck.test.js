@@ -5,7 +5,7 @@ import { createNoticeMatcher, searchableProduct } from "../rules/noticeMatch.js"
 import { searchableNotice } from "../rules/noticeText.js";
 import { checkNotices } from "./noticeCheck.js";
 import { cacheNotices, markNoticesSeen, matchNotices } from "./noticeMatching.js";
-import { archiveProducts, purgeProducts, updateProduct } from "./productActions.js";
+import { archiveProducts, deleteProducts, purgeProducts, updateProduct } from "./productActions.js";
 import { lookUpBarcode } from "./services/lookupApi.js";
 import { appResumed } from "./slices/app.slice.js";
 import { selectNoticeMatches, selectNotices, selectUnseenNoticeCount } from "./slices/notices.slice.js";
@@ -149,6 +149,7 @@ describe("matches", () => {
     await world.check();
     await world.dispatch(archiveProducts([id], "finished"));
     expect([world.matched(), world.state().matches.length]).toEqual([[], 1]);
+    await world.dispatch(deleteProducts([id]));
     await world.dispatch(purgeProducts([id]));
     await world.dispatch(matchNotices());
     expect(world.state().matches).toEqual([]);
