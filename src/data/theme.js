@@ -20,7 +20,7 @@ export const tones = {
   good: { text: "#1E5631", fill: ["#DDEFDF", "#CDE8D2"] },
   warn: { text: "#6B4500", fill: ["#FCE8BE", "#FADDA0"] },
   bad: { text: "#8C1D18", fill: ["#FBDCDC", "#F8CDCD"] },
-  quiet: { text: colors.muted, fill: [colors.input, colors.idle] },
+  quiet: { text: colors.muted, fill: [colors.input, "#F1F0F0"] },
 };
 
 export const fonts = { regular: "NotoSerif_400Regular", bold: "NotoSerif_700Bold" };

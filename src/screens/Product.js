@@ -26,7 +26,7 @@ import { UsesTab } from "./product/UsesTab";
 const TABS = { about: AboutTab, uses: UsesTab, safety: SafetyTab };
 
 // The share of the screen's height that the picture takes.
-const PICTURE_SHARE = { photo: 0.3, drawing: 0.22 };
+const PICTURE_SHARE = { photo: 0.27, drawing: 0.2 };
 
 export const Product = ({ route: { params } }) => {
   const { t } = useTranslation();

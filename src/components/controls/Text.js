@@ -3,12 +3,19 @@ import { colors, typography } from "../../data/theme";
 import { scaledType } from "./textScale";
 
 /** `variant` names a style in the theme. `heading` is the heading level, 1 for a screen's title. */
-export const Text = ({ variant = "body", color, muted, centered, heading, style, ...props }) => (
+export const Text = ({ variant = "body", color, muted, centered, heading, maxFontSizeMultiplier, style, ...props }) => (
   <NativeText
     role={heading ? "heading" : undefined}
     aria-level={heading}
-    maxFontSizeMultiplier={2}
-    style={[textStyles[variant], muted && styles.muted, centered && styles.centered, color && { color }, style]}
+    maxFontSizeMultiplier={maxFontSizeMultiplier ?? 2}
+    style={[
+      textStyles[variant],
+      maxFontSizeMultiplier && scaledType(typography[variant], maxFontSizeMultiplier),
+      muted && styles.muted,
+      centered && styles.centered,
+      color && { color },
+      style,
+    ]}
     {...props}
   />
 );

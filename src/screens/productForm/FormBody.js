@@ -125,7 +125,7 @@ export const FormBody = ({ opening, title, focusOn, firstCredit, onSaved, onStar
               <IdentityFields focusOn={focusOn} />
               <PriceFields />
               <TextEntry name="storage" autoCapitalize="sentences" />
-              <Suggestions name="storage" options={places} />
+              <Suggestions name="storage" options={places} keepAfterChoice />
               <OpeningFields />
               <ExtraFields />
             </Column>

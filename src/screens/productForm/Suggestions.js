@@ -6,10 +6,11 @@ import { nameKey } from "../../utils/text";
 const MOST_SHOWN = 8;
 
 /** Chips that fill a text field from `options`, `[{ key, name }]`, narrowed by what has been typed. */
-export const Suggestions = ({ name, options }) => {
+export const Suggestions = ({ name, options, keepAfterChoice }) => {
   const { setValue } = useFormContext();
   const typed = nameKey(useWatch({ name }));
   const chosen = options.find(({ key }) => key === typed);
+  if (chosen && !keepAfterChoice) return null;
   const shown = (chosen ? options : options.filter(({ key }) => key.includes(typed))).slice(0, MOST_SHOWN);
   if (chosen && !shown.includes(chosen)) shown.unshift(chosen);
   return (
