@@ -171,6 +171,7 @@ describe("saving", () => {
     await save([await cutOut(a), b]);
     await files.remove(photoPath(b));
     await save(await world.dispatch(copyPhotos(saved())), "balm");
+    await world.dispatch(deleteProducts(["lip"]));
     await world.dispatch(purgeProducts(["lip"]));
     await breathe();
     expect(saved("balm")).toMatchObject([{ isolated: true, original: { format: "jpg" } }]);

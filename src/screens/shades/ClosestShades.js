@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { IconButton } from "../../components/controls/IconButton";
 import { Text } from "../../components/controls/Text";
+import { textScale } from "../../components/controls/textScale";
 import { Touchable } from "../../components/controls/Touchable";
 import { Column } from "../../components/layout/Column";
 import { Swatch } from "../../components/photos/Swatch";
@@ -11,6 +12,8 @@ import { closestShades, likenessOf } from "../../rules/shades";
 import { ProductRow } from "../shared/ProductRow";
 
 const SHOWN = 6;
+// Large text needs the room that the pinned heading and the thumbnails would take.
+const IS_TEXT_LARGE = textScale > 1.4;
 
 /** The shades `among` these that are nearest to the `target` product's, each beside it in one circle. */
 export const ClosestShades = ({ target, among, onOpen, onClose }) => {
@@ -22,23 +25,31 @@ export const ClosestShades = ({ target, among, onOpen, onClose }) => {
 
   return (
     <View style={styles.panel}>
-      <Column style={styles.top}>
-        <Touchable label={t("shades.open", { name: target.name })} onPress={() => onOpen(target)} style={styles.words}>
-          <Text variant="subheading" numberOfLines={2}>
-            {t("shades.closeTo", { shade: target.shade ?? target.name })}
-          </Text>
-          <Text variant="small" color={colors.accent} numberOfLines={1} style={styles.link}>
-            {[target.name, target.brand].filter(Boolean).join(" · ")}
-          </Text>
-        </Touchable>
-        <IconButton icon="close" label={t("common.close")} onPress={onClose} />
-      </Column>
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled">
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" stickyHeaderIndices={IS_TEXT_LARGE ? [] : [0]}>
+        <View style={styles.heading}>
+          {" "}
+          <Column style={styles.top}>
+            <Touchable
+              label={t("shades.open", { name: target.name })}
+              onPress={() => onOpen(target)}
+              style={styles.words}
+            >
+              <Text variant="subheading" numberOfLines={2}>
+                {t("shades.closeTo", { shade: target.shade ?? target.name })}
+              </Text>
+              <Text variant="small" color={colors.accent} numberOfLines={1} style={styles.link}>
+                {[target.name, target.brand].filter(Boolean).join(" · ")}
+              </Text>
+            </Touchable>
+            <IconButton icon="close" label={t("common.close")} onPress={onClose} />
+          </Column>
+        </View>
         <Column style={styles.matches}>
           {matches.map(({ product, distance }, place) => (
             <ProductRow
               key={place}
               product={product}
+              {...(IS_TEXT_LARGE && { leading: null })}
               detail={t(`shades.likeness.${likenessOf(distance)}`)}
               end={<Swatch color={product.shadeColor} beside={target.shadeColor} size={sizes.smallThumb} />}
               onPress={() => onOpen(product)}
@@ -64,6 +75,7 @@ const styles = StyleSheet.create({
     marginHorizontal: -1,
     borderColor: colors.blush,
   },
+  heading: { backgroundColor: colors.page },
   top: { flexDirection: "row", alignItems: "center", gap: space.md, paddingRight: space.md, paddingBottom: space.sm },
   words: { flex: 1 },
   link: { textDecorationLine: "underline" },
