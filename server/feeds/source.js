@@ -12,6 +12,8 @@ const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 const GZIP = Buffer.from([0x1f, 0x8b]);
 const ZIP = Buffer.from("PK\x03\x04", "latin1");
 
+export const isAddress = (source) => /^https?:\/\//i.test(source);
+
 const tooLarge = (max) => new OperatorError(`The feed is larger than ${max / MEGABYTE} MB.`);
 
 async function* upTo(max, chunks) {
@@ -73,7 +75,7 @@ export const openFeed = (source, { signal } = {}) => {
     const decoder = new TextDecoder("utf-8", { fatal: true });
     let stream;
     try {
-      stream = /^https?:\/\//i.test(source) ? await download(source, signal) : createReadStream(source, { signal });
+      stream = isAddress(source) ? await download(source, signal) : createReadStream(source, { signal });
       for await (const bytes of upTo(maxBytes, unpack(stream))) yield decoder.decode(bytes, { stream: true });
       yield decoder.decode();
     } catch (error) {

@@ -4,15 +4,14 @@ import { useSelector } from "react-redux";
 import { Button } from "../../components/controls/Button";
 import { HeatStrip } from "../../components/storage/HeatStrip";
 import { hideHintToday } from "../../store/heatActions";
-import { selectPlacesAtRisk, selectWasJustDenied } from "../../store/slices/heat.slice";
-import { selectSettings } from "../../store/slices/settings.slice";
+import { selectHeat, selectPlacesAtRisk, selectWasJustDenied } from "../../store/slices/heat.slice";
 import { useAttempt } from "../hooks/useAttempt";
 import { useHeatHint } from "../hooks/useHeatHint";
 
 const NO_PLACES = [];
 
-// Most people have the check off, and launch should not sort their products into places for nothing.
-const selectWatchedPlaces = (state) => (selectSettings(state).heatCheck ? selectPlacesAtRisk(state) : NO_PLACES);
+// A reading arrives after the first rows, so launch never waits for products to be sorted into places.
+const selectWatchedPlaces = (state) => (selectHeat(state).reading ? selectPlacesAtRisk(state) : NO_PLACES);
 
 export const HeatBanner = () => {
   const { t } = useTranslation();
