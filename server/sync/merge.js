@@ -40,8 +40,11 @@ export const readPushed = (record, writer) => {
   return { row: withContent(row, contentOf(type, fields)), base };
 };
 
+// A stamp that the server raised past a tie still ranks where its device put it.
+const rankOf = ({ updatedAt, claimedAt }) => Math.min(updatedAt, claimedAt);
+
 const isLater = (one, other) =>
-  one.updatedAt === other.updatedAt ? one.deviceId > other.deviceId : one.updatedAt > other.updatedAt;
+  rankOf(one) === rankOf(other) ? one.deviceId > other.deviceId : rankOf(one) > rankOf(other);
 
 const isRepeat = (pushed, stored) =>
   ["deviceId", "claimedAt", "deletedAt", "content"].every((name) => pushed[name] === stored[name]);
@@ -81,7 +84,9 @@ export const merge = ({ row, base }, stored, now) => {
   }
 
   const accepted = isLater(pushed, stored);
-  const [winner, loser] = accepted ? [pushed, stored] : [stored, pushed];
+  // No two versions of a record share a stamp, or `base` could not say which one a device had seen.
+  const raised = { ...pushed, updatedAt: Math.max(pushed.updatedAt, stored.updatedAt + 1) };
+  const [winner, loser] = accepted ? [raised, stored] : [stored, pushed];
   const wereApart = base !== undefined && !follows && !isOwn;
   return { accepted, winner, version: wereApart && isWorthKeeping(loser, winner) ? versionOf(loser, now) : null };
 };

@@ -101,6 +101,23 @@ describe("syncing a collection", () => {
     assert.equal(a.select(selectLosingVersion, a.product(id)).content.notes, "earlier");
   });
 
+  test("an edit made while its record is winning a tie is still sent", async () => {
+    const shared = await sharing();
+    const { id } = shared;
+    const [low, high] = [shared.a, shared.b].sort((one, other) => (one.db.deviceId < other.db.deviceId ? -1 : 1));
+    clock.advance(1000);
+    for (const device of [low, high]) await device.dispatch(updateProduct(id, { notes: device.db.deviceId }));
+    await low.sync();
+    high.network = async (request, send) => {
+      if (request.method !== "POST") return send();
+      high.network = null;
+      await high.dispatch(updateProduct(id, { notes: "meanwhile" }));
+      return send();
+    };
+    await settle(high, low);
+    assert.equal(low.product(id).notes, "meanwhile");
+  });
+
   test("a device whose clock is a day ahead adopts the server's stamp", async () => {
     const fast = await createSyncDevice(server, { key: newKey(), clock: { now: () => clock.now() + DAY_MS } });
     const [{ id }] = await fast.addProducts([{}]);

@@ -89,21 +89,21 @@ const nextPush = async (tx, db) => {
   return firstPushOf(records);
 };
 
-const isClamped = ({ sent, result }) => result.updatedAt !== sent.updatedAt;
+const isRestamped = ({ sent, result }) => result.updatedAt !== sent.updatedAt;
 
 const acknowledge = async (tx, db, type, answers) => {
   const stamps = answers.map(({ sent, result }) => [sent.id, result.updatedAt]);
   await db.sync.markSynced(tx, type, stamps);
 
-  const clamped = answers.filter(isClamped);
-  if (clamped.length > 0) {
-    const sent = indexById(clamped.map((answer) => answer.sent));
-    const unedited = (await tx.get(type, Object.keys(sent))).filter(
-      ({ id, updatedAt }) => updatedAt === sent[id].updatedAt
-    );
+  const restamped = indexById(answers.filter(isRestamped).map(({ sent }) => sent));
+  // A record edited since it was sent must stay past the server's stamp, so that it goes on waiting.
+  const adopt = ({ id, updatedAt, syncedAt }) =>
+    updatedAt === restamped[id].updatedAt ? syncedAt : Math.max(updatedAt, syncedAt + 1);
+  if (answers.some(isRestamped)) {
+    const records = await tx.get(type, Object.keys(restamped));
     await tx.putStamped(
       type,
-      unedited.map((record) => ({ ...record, updatedAt: record.syncedAt }))
+      records.map((record) => ({ ...record, updatedAt: adopt(record) }))
     );
   }
   if (type !== "photo") return;
@@ -136,7 +136,7 @@ export const pushBatch =
       for (const { sent, result } of refused) await db.sync.markRefused(tx, sent, result.reason);
       return (await receive(tx, db, received, sentStamps)) || reply.more;
     };
-    const changesRecords = received.length > 0 || stored.some(isClamped);
+    const changesRecords = received.length > 0 || stored.some(isRestamped);
     return { count: records.length, mustPull: await dispatch(commit(store, changesRecords)) };
   };
 
