@@ -31,6 +31,8 @@ const twoReminders = async (world, { reminder }) => {
 };
 
 const swipe = async ({ page, text }, name, distance) => {
+  // Hovering waits for the row to stop moving.
+  await text(name).hover();
   const { y, height } = await text(name).boundingBox();
   const from = distance > 0 ? 100 : 280;
   await page.mouse.move(from, y + height / 2);
@@ -56,6 +58,7 @@ test("buttons review and snooze reminders, and a reload keeps that", async (t) =
 
 test("a swipe right marks a reminder done and a swipe left snoozes it, without opening the product", async (t) => {
   const app = await openReminders(t);
+  await app.see("Notifications are unavailable here");
   await swipe(app, "Fan Brush", -180);
   await app.see("Snoozed Fan Brush until Jun 18");
   await swipe(app, "Night Serum", 180);

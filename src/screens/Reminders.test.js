@@ -1,13 +1,8 @@
 import { act, screen, within } from "@testing-library/react-native";
-import Swipeable, { SwipeDirection } from "react-native-gesture-handler/ReanimatedSwipeable";
+import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createPhone, fill, press, pressRole, settle, showApp } from "../../test/phone";
 import { reminderIdOf, scheduleOf } from "../rules/reminders";
 import { notifierChecked, selectAgenda, selectDueCount, selectReminderChoice } from "../store/slices/reminders.slice";
-
-// Metro bundles this source. The compiled copy that Jest would take cannot have its callbacks made into worklets.
-jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () =>
-  jest.requireActual("react-native-gesture-handler/src/components/ReanimatedSwipeable")
-);
 
 const withReminders = async (options) => {
   const world = await createPhone(options);
@@ -49,13 +44,15 @@ describe("the Reminders screen", () => {
   });
 
   test.each([
-    [SwipeDirection.RIGHT, "2026-07-15"],
-    [SwipeDirection.LEFT, "2026-06-18"],
-  ])("a swipe to the %s makes the reminder due on %s", async (direction, day) => {
-    const { world } = await withReminders();
+    [120, "2026-07-15"],
+    [30, "2026-05-31"],
+    [-120, "2026-06-18"],
+  ])("a swipe of %d points leaves the reminder due on %s", async (translationX, day) => {
+    const { world, products } = await withReminders();
     await showApp(world, "Reminders");
     await screen.findByText("Serum");
-    await act(async () => screen.UNSAFE_getAllByType(Swipeable)[0].props.onSwipeableWillOpen(direction));
+    const swipe = getByGestureTestId(reminderIdOf(products[0].id));
+    await act(async () => fireGestureHandler(swipe, [{ translationX: 0 }, { translationX }]));
     await settle(world);
     expect(dueDays(world)).toEqual([day, "2026-06-22", null]);
   });

@@ -65,7 +65,7 @@ export const ReminderField = ({ value, onChange, error, category }) => {
           value={value.days}
           onChangeText={type}
           inputMode="numeric"
-          selectTextOnFocus
+          style={styles.days}
           hint={summary}
           error={error}
         />
@@ -83,5 +83,6 @@ export const ReminderField = ({ value, onChange, error, category }) => {
 
 const styles = StyleSheet.create({
   field: { gap: space.xs },
+  days: { paddingTop: space.sm },
   upgrade: { alignSelf: "flex-start" },
 });

@@ -39,6 +39,7 @@ export const ReminderRow = ({ entry: { reminder, product, dueDay }, today }) => 
 
   return (
     <SwipeRow
+      testID={reminder.id}
       right={{ icon: "check", tone: "good", title: t(`reminders.${task}.swipe`), onSwipe: markDone }}
       left={{ icon: "alarm-snooze", tone: "warn", title: t("reminders.snooze"), onSwipe: snooze }}
     >
