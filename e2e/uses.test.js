@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { createFormat } from "../src/rules/format.js";
 import { openSeeded } from "./seed.js";
 
 const now = new Date(2026, 9, 28, 10);
@@ -51,10 +52,10 @@ test("Value ranks each currency apart", async (t) => {
 
 test("a use is added to a past day, moved and deleted, but never to the future", async (t) => {
   const app = await openSeeded(t, { now, path: ({ product }) => `/product/${product[10].id}/uses` });
-  await app.see("Taupe Single Shadow · 4 uses · $4.00 a use");
+  await app.see("4 uses · $4.00 a use");
   assert.ok(await app.button(/October 29, 2026/).isDisabled());
   await app.press(/October 12, 2026, 0 uses/, "Add a use on Oct 12");
-  await app.see("Taupe Single Shadow · 5 uses · $3.20 a use");
+  await app.see("5 uses · $3.20 a use");
   await app.button(/October 12, 2026, 1 use/).waitFor();
   await app.inspect("history");
 
@@ -64,7 +65,7 @@ test("a use is added to a past day, moved and deleted, but never to the future",
   await app.page.getByRole("alert").waitFor();
   await app.field("Date").fill("2026-10-14");
   await app.press("Done", /October 14, 2026, 1 use/, /^Delete the use on Oct 14/);
-  await app.see("Taupe Single Shadow · 4 uses · $4.00 a use");
+  await app.see("4 uses · $4.00 a use");
 });
 
 const detailOf =
@@ -162,4 +163,19 @@ test("the screens hold at twice the text size", async (t) => {
   await app.goto(`${detailOf(0)(app.collection)}/uses`);
   await app.button(/October 28, 2026, 1 use/).waitFor();
   await fits("history-large-text");
+});
+
+test("the history pages back to the first use", async (t) => {
+  const app = await openSeeded(t, { now, path: ({ product }) => `/product/${product[19].id}/uses` });
+  await app.see("131 uses · $0.20 a use");
+  const days = app.collection.useLog
+    .filter(({ productId }) => productId === app.collection.product[19].id)
+    .map(({ day }) => day);
+  const first = app.text(createFormat("en-US").day(days.sort()[0]));
+  await app.page.mouse.move(195, 600);
+  for (let turn = 0; turn < 200 && !(await first.isVisible()); turn++) {
+    await app.page.mouse.wheel(0, 600);
+    await app.page.waitForTimeout(100);
+  }
+  assert.ok(await first.isVisible());
 });

@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { useFormat } from "../components/app/useFormat";
 import { Button } from "../components/controls/Button";
@@ -82,7 +83,16 @@ export const UseHistory = ({ route: { params } }) => {
     <Screen
       scroll={false}
       title={t("uses.history.title")}
-      top={<Text variant="small" centered>{`${product.name} · ${usageText(product, count)}`}</Text>}
+      top={
+        <View>
+          <Text variant="smallStrong" centered numberOfLines={2}>
+            {product.name}
+          </Text>
+          <Text variant="small" centered>
+            {usageText(product, count)}
+          </Text>
+        </View>
+      }
       footer={
         canAdd && (
           <Button

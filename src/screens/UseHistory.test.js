@@ -14,7 +14,7 @@ test("the calendar adds a use to a past day, and the list deletes one with Undo"
   expect(screen.getByRole("button", { name: "Next month" })).toBeDisabled();
 
   await press("Previous month", /May 31, 2026, 0 uses/, "Add a use on May 31");
-  await see("Cream · 2 uses · $12.00 a use");
+  await see("2 uses · $12.00 a use");
   await see(/^Logged by hand on Jun 15/);
   await press(/^Delete the use on May 31/);
   await see("No uses on this day.");

@@ -4,6 +4,7 @@ import { colors, radii, space } from "../../data/theme";
 import { useFormat } from "../app/useFormat";
 import { Text } from "../controls/Text";
 import { Touchable } from "../controls/Touchable";
+import { WeekdayName } from "./WeekdayName";
 import { weekRow } from "./weekRow";
 
 /** `counts` says how many products were used on each of `days`. */
@@ -26,9 +27,7 @@ export const WeekStrip = ({ days, counts, selected, onSelect }) => {
             style={styles.target}
           >
             <View style={[styles.day, isSelected && styles.selected]}>
-              <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                {format.day(day, "shortWeekday")}
-              </Text>
+              <WeekdayName day={day} color={color} />
               <Text variant="strong" color={color} maxFontSizeMultiplier={1.6}>
                 {Number(day.slice(8))}
               </Text>
