@@ -4,6 +4,7 @@ import { TYPE_NAMES } from "../src/rules/recordTypes.js";
 import { saveBackupFile } from "../src/store/backups/backupActions.js";
 import { openBackupFile, openListedBackup, restoreBackup } from "../src/store/backups/restoreActions.js";
 import { deleteProducts, purgeProducts } from "../src/store/productActions.js";
+import { compareText } from "../src/utils/text.js";
 
 export const addPhoto = async (world, ownerId) => {
   const photo = await world.device.images.store(localPicture());
@@ -38,6 +39,7 @@ export const fillCollection = async (world) => {
 /** All that the user has, without the stamps: records by type, and the bytes of each photo. */
 export const contentOf = async ({ db, device }) => {
   const records = await db.read(db.backups.allKeptRecords);
+  for (const list of Object.values(records)) list.sort((a, b) => compareText(a.id, b.id));
   const bare = ({ updatedAt, deviceId, syncedAt, ...fields }) => fields;
   return {
     ...Object.fromEntries(TYPE_NAMES.map((type) => [type, records[type].map(bare)])),

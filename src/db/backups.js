@@ -7,11 +7,14 @@ const ROWS_PER_READ = 5000;
 // Recently deleted is part of the collection; other deleted records are only tombstones.
 const keptCondition = (type) => (type === "product" ? "name IS NOT NULL" : "deletedAt IS NULL");
 
-/** The records of a type that a backup holds. They come in pages, so that no one text is huge. */
+/** The records of a type that a backup holds. They are read in pages, in the order they lie in the file. */
 export const keptRecords = async (tx, type) => {
+  const { last } = await tx.first(`SELECT max(rowid) AS last FROM ${type}`);
   const pages = [];
-  for (let after = ""; after != null; after = pages.at(-1)[ROWS_PER_READ - 1]?.id) {
-    pages.push(await tx.find(type, `id > ? AND ${keptCondition(type)} ORDER BY id LIMIT ${ROWS_PER_READ}`, [after]));
+  for (let after = 0; after < last; after += ROWS_PER_READ) {
+    pages.push(
+      await tx.find(type, `rowid > ? AND rowid <= ? AND ${keptCondition(type)}`, [after, after + ROWS_PER_READ])
+    );
   }
   return pages.flat();
 };

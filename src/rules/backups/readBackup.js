@@ -90,6 +90,24 @@ const recordsIn = (bytes, type, columns) => {
   });
 };
 
+const refuseManyRecords = (size) => {
+  if (size > MAX_RECORDS_BYTES) refuse("tooManyRecords", { max: MAX_RECORDS_MB });
+};
+
+/** Checks that a backup which was just written holds the bytes that were meant, and is small enough to restore. */
+export const verifyBackup = async (source, onProgress) => {
+  refuseLargeBackup(source.size);
+  const { entries, checksums } = await readContents(source);
+  let unpacked = 0;
+  for (const entry of entries.values()) {
+    const bytes = await bytesOf(source, entry);
+    if (crc32(bytes) !== checksums[entry.name]) refuse("damaged");
+    if (typeOfPage(entry.name)) refuseManyRecords((unpacked += unpackedSize(bytes)));
+    onProgress(entry.next / source.size);
+  }
+  onProgress(1);
+};
+
 /**
  * Reads and checks a backup from `{ size, read(offset, length) }`, or refuses it with the cause. Gives
  * `{ createdAt, records, photos }`; each photo is `{ name, read() }`, and reading it checks it again. `readBeside(name)`
@@ -116,12 +134,10 @@ export const readBackup = async (source, { readBeside, onProgress }) => {
   const step = () => onProgress(++done / (pageNames.length + inside.length));
 
   let unpacked = 0;
-  const makeRoom = (size) => unpacked + size > MAX_RECORDS_BYTES && refuse("tooManyRecords", { max: MAX_RECORDS_MB });
   for (const name of pageNames) {
-    makeRoom((entries.get(name) ?? refuse("damaged")).size);
+    refuseManyRecords(unpacked + (entries.get(name) ?? refuse("damaged")).size);
     const bytes = await read(name);
-    makeRoom(unpackedSize(bytes));
-    unpacked += unpackedSize(bytes);
+    refuseManyRecords((unpacked += unpackedSize(bytes)));
     const type = typeOfPage(name);
     for (const record of recordsIn(bytes, type, manifest.columns?.[type])) records[type].push(record);
     step();

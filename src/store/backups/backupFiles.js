@@ -1,5 +1,5 @@
 // The steps that touch backup files. They run inside `backupJob`, one job at a time.
-import { readBackup } from "../../rules/backups/readBackup.js";
+import { verifyBackup } from "../../rules/backups/readBackup.js";
 import { backupsToKeep } from "../../rules/backups/retention.js";
 import { writeBackup } from "../../rules/backups/writeBackup.js";
 import { PHOTO_FOLDER, photoPath } from "../../rules/photos.js";
@@ -39,7 +39,7 @@ export const writeVerified = async (files, path, content, onProgress) => {
   const unverified = `${path}.part`;
   const writer = await files.openWriter(unverified);
   try {
-    await writeBackup(writer.write, content, stretch(onProgress, 0, 0.6));
+    await writeBackup(writer.write, content, stretch(onProgress, 0, 0.7));
     await writer.close();
   } catch (error) {
     await writer.abort();
@@ -47,9 +47,7 @@ export const writeVerified = async (files, path, content, onProgress) => {
   }
   try {
     const reader = await files.openReader(unverified);
-    await readBackup(reader, { readBeside: readFromPool(files), onProgress: stretch(onProgress, 0.6, 1) }).finally(
-      reader.close
-    );
+    await verifyBackup(reader, stretch(onProgress, 0.7, 1)).finally(reader.close);
     await files.move(unverified, path);
   } catch (error) {
     await files.remove(unverified);
