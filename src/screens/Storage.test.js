@@ -178,7 +178,7 @@ test("a place can be renamed, with Undo, and asks before a rename merges it", as
   await fill("Place name", "bathroom");
   await press("Save");
   await see("Merge with Bathroom?");
-  fireEvent.press(screen.getAllByRole("button", { name: "Merge" }).at(-1));
+  await act(async () => void fireEvent.press(screen.getAllByRole("button", { name: "Merge" }).at(-1)));
   await see("4 products");
   expect(world.storageOf("spare")).toBe("Bathroom");
 });

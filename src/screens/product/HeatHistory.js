@@ -1,11 +1,12 @@
-import { useEffect, useState } from "react";
+import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { useFormat } from "../../components/app/useFormat";
 import { Button } from "../../components/controls/Button";
 import { Row } from "../../components/controls/Row";
 import { Text } from "../../components/controls/Text";
 import { Badge } from "../../components/feedback/Badge";
+import { Banner } from "../../components/feedback/Banner";
 import { Section } from "../../components/layout/Section";
 import { isActive } from "../../rules/product";
 import { HOT_C } from "../../rules/weather";
@@ -13,6 +14,7 @@ import { loadHeatHistory } from "../../store/heatActions";
 import { selectHeat } from "../../store/slices/heat.slice";
 import { selectIsWarmPlace } from "../../store/slices/places.slice";
 import { selectSettings } from "../../store/slices/settings.slice";
+import { useLogQuery } from "../hooks/useLogQuery";
 import { useTemperature } from "../hooks/useTemperature";
 
 const FIRST_DAYS = 5;
@@ -20,33 +22,23 @@ const MORE_DAYS = 30;
 
 const isHot = ({ tempC }) => tempC >= HOT_C;
 
-const useHistory = (productId) => {
-  const dispatch = useDispatch();
-  const checkedAt = useSelector((state) => selectHeat(state).checkedAt);
-  const [history, setHistory] = useState({});
-  useEffect(() => {
-    let wanted = true;
-    dispatch(loadHeatHistory(productId)).then(
-      (days) => wanted && setHistory({ days }),
-      () => wanted && setHistory({ failed: true })
-    );
-    return () => {
-      wanted = false;
-    };
-  }, [dispatch, productId, checkedAt]);
-  return history;
-};
-
 export const HeatHistory = ({ product }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const { degrees } = useTemperature();
-  const { days, failed } = useHistory(product.id);
+  const checkedAt = useSelector((state) => selectHeat(state).checkedAt);
+  const query = useMemo(() => loadHeatHistory(product.id), [product.id]);
+  const { value: days, failed, retry } = useLogQuery(query, checkedAt);
   const [shown, setShown] = useState(FIRST_DAYS);
   const isWatched = useSelector(
     (state) => selectSettings(state).heatCheck && isActive(product) && selectIsWarmPlace(state, product.storage)
   );
-  if (failed) return <Text muted>{t("heat.history.failed")}</Text>;
+  if (failed)
+    return (
+      <Banner tone="bad" message={t("heat.history.failed")}>
+        <Button kind="link" title={t("common.retry")} onPress={retry} />
+      </Banner>
+    );
   if (!days || (days.length === 0 && !isWatched)) return null;
 
   return (
