@@ -64,7 +64,7 @@ export async function* readTable(chunks, layouts) {
     })();
     let { row } = header;
     for await (const { data, errors } of parseInBatches(texts, { delimiter, newline, fastMode: unquoted })) {
-      // Everything after an unmatched quote would be read into the wrong rows. A batch's cut-off last row is read again.
+      // An unmatched quote shifts every later row. Errors in a batch's cut-off last row do not count.
       const broken = errors.find((error) => error.row < data.length);
       if (broken) throw new OperatorError(`Row ${row + broken.row + 1} has a quote mark that is not closed.`);
       const batch = [];

@@ -84,7 +84,7 @@ const passageAt = (terms, start) => {
 const standClose = (places, gap) =>
   places.sort((a, b) => a - b).every((place, index) => place - (places[index - 1] ?? -1) <= gap + 1);
 
-/** Every word must be there, except that one word for the kind of product may be missing when nothing contradicts it. */
+/** Every word must be there, but one word for the kind of product may be missing if nothing contradicts it. */
 const isNamedIn = ({ places, spfs, namesKind }, { words, spf, distinctive }) => {
   const found = [];
   let missingKinds = 0;

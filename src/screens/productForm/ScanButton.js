@@ -5,7 +5,7 @@ import { Keyboard } from "react-native";
 import { IconButton } from "../../components/controls/IconButton";
 import { loadDecoder } from "../../components/scanner/decoder";
 
-/** Opens the Scanner over this screen. `onScanned` gets `{ barcode }`, with `name`, `brand`, `category` and `credit` if known. */
+/** Opens the Scanner over this screen. `onScanned` gets `{ barcode, name?, brand?, category?, credit? }`. */
 export const ScanButton = ({ onScanned }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -23,7 +23,7 @@ const { lookup } = backendApi.injectEndpoints({
   }),
 }).endpoints;
 
-/** Gives `{ outcome, fields }`. The outcome is "found", "unknown" or "unreachable", and `fields` always keeps the code. */
+/** Gives `{ outcome, fields }`. The outcome is "found", "unknown" or "unreachable"; the code is always kept. */
 export const lookUpBarcode = (barcode) => async (dispatch) => {
   try {
     const known = usableFields(await dispatch(callBackend(lookup, barcode)));
