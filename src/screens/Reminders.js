@@ -1,5 +1,6 @@
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSelector } from "react-redux";
 import { useFormat } from "../components/app/useFormat";
 import { EmptyState } from "../components/feedback/EmptyState";
@@ -34,15 +35,17 @@ export const Reminders = () => {
 
   return (
     <Screen title={t("reminders.title")} scroll={false}>
-      <SectionedList
-        sections={sections}
-        keyOf={keyOf}
-        header={problem && <NotifierBanner problem={problem} />}
-        empty={
-          <EmptyState icon="bell-outline" title={t("reminders.emptyTitle")} message={t("reminders.emptyMessage")} />
-        }
-        renderItem={(entry) => <ReminderRow entry={entry} today={today} />}
-      />
+      <GestureHandlerRootView>
+        <SectionedList
+          sections={sections}
+          keyOf={keyOf}
+          header={problem && <NotifierBanner problem={problem} />}
+          empty={
+            <EmptyState icon="bell-outline" title={t("reminders.emptyTitle")} message={t("reminders.emptyMessage")} />
+          }
+          renderItem={(entry) => <ReminderRow entry={entry} today={today} />}
+        />
+      </GestureHandlerRootView>
     </Screen>
   );
 };

@@ -26,7 +26,7 @@ const panel = ({ icon, title, tone }, side) => (
 /**
  * Runs `right` or `left`, each `{ icon, title, tone, onSwipe }`, when swiped that way, and slides back. Screen readers
  * cannot swipe, so the children must offer the same actions as buttons. `children(atRest)` wraps each press handler
- * in `atRest`, because a browser ends a drag with a click.
+ * in `atRest`, because a browser ends a drag with a click. A phone needs a GestureHandlerRootView above it.
  *
  * Gesture Handler's Swipeable sets up far more for each row, which slows the opening of a list.
  */
