@@ -3,6 +3,7 @@ import i18next from "i18next";
 import { initReactI18next } from "react-i18next";
 import { en } from "../../data/locales/en";
 import { LANGUAGES } from "../../data/locales/languages";
+import { setPageLanguage } from "./pageLanguage";
 
 /** The chosen language, else the phone's first that we have, written with the phone's region: "en-GB". */
 export const localeFor = (chosen, phoneLocales) => {
@@ -29,4 +30,5 @@ export const applyLocale = async (locale) => {
     i18next.addResourceBundle(language, "translation", await LANGUAGES[language].load());
   }
   if (i18next.language !== locale) await i18next.changeLanguage(locale);
+  setPageLanguage(locale);
 };
