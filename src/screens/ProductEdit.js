@@ -11,7 +11,9 @@ export const ProductEdit = ({ route, navigation }) => {
   const offerHeatCheck = useHeatOffer();
   const [start] = useState({ id: route.params.id });
   const exists = useSelector((state) => !!selectProduct(state, start.id));
-  if (!exists) return <MissingProduct />;
+  // Asked once, so that a deletion which syncs in does not take away what is being typed.
+  const [wasDeleted] = useState(useSelector((state) => !!selectProduct(state, start.id)?.deletedAt));
+  if (!exists || wasDeleted) return <MissingProduct />;
 
   const afterSave = ({ id, storage }) => {
     navigation.popTo("Product", { id });

@@ -1,3 +1,4 @@
+import { CATEGORIES } from "../data/categories.js";
 import { isCurrency } from "../rules/money.js";
 import { newProduct } from "../rules/product.js";
 import { COPIES, readFormValues, toFormValues } from "../rules/productForm.js";
@@ -23,7 +24,7 @@ const startingProduct = (state, device, { shadeOf, againOf, name, brand, notes, 
   const { lastCategory, lastCurrency } = selectSettings(state);
   return {
     ...{ name, brand, notes, barcode, storage },
-    category: category ?? selectCategory(state) ?? lastCategory ?? "makeup",
+    category: [category, selectCategory(state), lastCategory, "makeup"].find((one) => CATEGORIES.includes(one)),
     currency: [lastCurrency, device.getLocales()[0].currencyCode, "USD"].find(isCurrency),
   };
 };

@@ -7,8 +7,9 @@ import { selectHasRoom } from "../../store/slices/products.slice";
 export const useAddProduct = () => {
   const navigation = useNavigation();
   const store = useStore();
-  return (params) =>
-    selectHasRoom(store.getState())
-      ? navigation.push("ProductNew", params)
-      : store.dispatch(upgradeOffered("unlimitedProducts"));
+  return (params) => {
+    if (!selectHasRoom(store.getState())) store.dispatch(upgradeOffered("unlimitedProducts"));
+    // A second tap can arrive before the form covers this screen.
+    else if (navigation.isFocused()) navigation.push("ProductNew", params);
+  };
 };
