@@ -1,9 +1,13 @@
-import MaterialCommunityIcons from "@expo/vector-icons/MaterialCommunityIcons";
+import font from "@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialCommunityIcons.ttf";
+import createIconSet from "@expo/vector-icons/createIconSet";
+import glyphs from "../../data/icons.json";
 import { colors, sizes } from "../../data/theme";
 
-/** Decorative: the control around it carries the name. */
+const Glyph = createIconSet(glyphs, "material-community", font);
+
+/** Decorative: the control around it carries the name. After naming a new icon, run `npm run icons`. */
 export const Icon = ({ name, size = sizes.icon, color = colors.ink, style }) => (
-  <MaterialCommunityIcons aria-hidden name={name} size={size} color={color} style={style} />
+  <Glyph aria-hidden name={name} size={size} color={color} style={style} />
 );
 
-export const ICON_FONT = MaterialCommunityIcons.font;
+export const ICON_FONT = Glyph.font;

@@ -1,7 +1,7 @@
-import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import { colors, radii, sizes } from "../../data/theme";
 import { ProductDrawing } from "./ProductDrawing";
+import { ThumbnailImage } from "./ThumbnailImage";
 import { useThumbnailAddress } from "./usePhotoAddress";
 
 /**
@@ -19,15 +19,10 @@ export const Thumbnail = ({ product, photo, size, style }) => {
         </View>
       )}
       {address ? (
-        <Image
-          testID="thumbnail"
-          source={{ uri: address }}
-          recyclingKey={photo.id}
-          accessibilityLabel=""
-          contentFit={photo.isolated ? "contain" : "cover"}
-          cachePolicy="memory"
-          draggable={false}
-          style={photo.isolated ? styles.cutOut : StyleSheet.absoluteFill}
+        <ThumbnailImage
+          address={address}
+          fit={photo.isolated ? "contain" : "cover"}
+          style={photo.isolated ? styles.cutOut : styles.whole}
         />
       ) : null}
     </View>
@@ -36,5 +31,6 @@ export const Thumbnail = ({ product, photo, size, style }) => {
 
 const styles = StyleSheet.create({
   tile: { backgroundColor: colors.row, borderRadius: radii.card, overflow: "hidden" },
-  cutOut: { position: "absolute", top: "8%", right: "8%", bottom: "8%", left: "8%" },
+  cutOut: { position: "absolute", top: "8%", left: "8%", width: "84%", height: "84%" },
+  whole: { position: "absolute", width: "100%", height: "100%" },
 });
