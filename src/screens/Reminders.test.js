@@ -1,4 +1,5 @@
 import { act, screen, within } from "@testing-library/react-native";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 import { createPhone, fill, press, pressRole, settle, showApp } from "../../test/phone";
 import { reminderIdOf, scheduleOf } from "../rules/reminders";
@@ -55,6 +56,13 @@ describe("the Reminders screen", () => {
     await act(async () => fireGestureHandler(swipe, [{ translationX: 0 }, { translationX }]));
     await settle(world);
     expect(dueDays(world)).toEqual([day, "2026-06-22", null]);
+  });
+
+  // A phone throws without one, and the library skips that check in tests.
+  test("has a gesture root above its rows", async () => {
+    await showApp((await withReminders()).world, "Reminders");
+    await screen.findByText("Serum");
+    expect(screen.UNSAFE_getAllByType(GestureHandlerRootView).at(-1).findAllByType(GestureDetector)).toHaveLength(2);
   });
 
   test("explains denied notifications, keeps the list and leads to the phone's settings", async () => {
