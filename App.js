@@ -8,6 +8,7 @@ import { useEffect, useState } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { applyLocale, localeFor } from "./src/components/app/language";
 import { ICON_FONT } from "./src/components/controls/Icon";
+import { GestureRoot } from "./src/components/layout/GestureRoot";
 import { connect } from "./src/db/connect";
 import { openDatabase } from "./src/db/database";
 import { createDevice } from "./src/device/device";
@@ -58,8 +59,10 @@ export const App = () => {
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
-      {store && <Shell store={store} device={device} />}
-      {error && <Recovery error={error} onRetry={() => reloadAppAsync()} />}
+      <GestureRoot>
+        {store && <Shell store={store} device={device} />}
+        {error && <Recovery error={error} onRetry={() => reloadAppAsync()} />}
+      </GestureRoot>
       <VisionHost vision={device.vision} />
     </SafeAreaProvider>
   );

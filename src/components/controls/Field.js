@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 import { colors, radii, sizes, space } from "../../data/theme";
 import { FieldFrame } from "./FieldFrame";
-import { textStyles } from "./Text";
+import { oneLineInput, textStyles } from "./Text";
 
 /** Other props, `ref` among them, go to the TextInput. */
 export const Field = ({ label, hint, error, trailing, style, multiline, onFocus, onBlur, ...props }) => {
@@ -23,7 +23,7 @@ export const Field = ({ label, hint, error, trailing, style, multiline, onFocus,
           setFocused(false);
           onBlur?.(event);
         }}
-        style={[textStyles.body, styles.input, multiline && styles.multiline]}
+        style={[multiline ? textStyles.body : oneLineInput, styles.input, multiline && styles.multiline]}
         {...props}
       />
     </FieldFrame>

@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { colors, radii, space } from "../../data/theme";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
-import { textStyles } from "./Text";
+import { oneLineInput } from "./Text";
 
 export const SEARCH_HEIGHT = 48;
 
@@ -23,7 +23,7 @@ export const SearchBox = ({ value, onChangeText, outlined, style }) => {
         autoCapitalize="none"
         returnKeyType="search"
         maxFontSizeMultiplier={2}
-        style={[textStyles.body, styles.input]}
+        style={[oneLineInput, styles.input]}
       />
       {!!value && (
         <IconButton icon="close" iconSize={20} label={t("common.clearText")} onPress={() => onChangeText("")} />

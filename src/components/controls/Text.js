@@ -26,6 +26,10 @@ export const textStyles = StyleSheet.create(
   )
 );
 
+// With a line height, iOS sets a one-line field's text too low and wraps what should scroll sideways.
+const { lineHeight: _, ...oneLine } = scaledType(typography.body);
+export const oneLineInput = { ...oneLine, color: colors.ink };
+
 const styles = StyleSheet.create({
   muted: { color: colors.muted },
   centered: { textAlign: "center" },

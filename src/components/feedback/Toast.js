@@ -5,9 +5,10 @@ import { Text } from "../controls/Text";
 import { textScale } from "../controls/textScale";
 import { Touchable } from "../controls/Touchable";
 import { Column } from "../layout/Column";
+import { useKeyboardHeight } from "./useKeyboardHeight";
 
 export const Toast = ({ message, actions = [], failed, above, onAction }) => (
-  <Column style={[styles.place, { bottom: useSafeAreaInsets().bottom + above + space.md }]}>
+  <Column style={[styles.place, { bottom: useSafeAreaInsets().bottom + useKeyboardHeight() + above + space.md }]}>
     <View role={failed ? "alert" : "status"} style={[styles.toast, failed && styles.failed]}>
       <Text variant="small" color={colors.onInk} style={styles.message}>
         {message}
