@@ -18,10 +18,17 @@ export const Dialogs = ({ children }) => {
   const [waiting, setWaiting] = useState([]);
 
   const ask = useMemo(() => {
+    const open = new Set();
     const custom = (Dialog, props) =>
       new Promise((resolve) => {
+        // A second tap can land before the first one's dialog paints.
+        if ([...open].some((other) => other.Dialog === Dialog && other.title === props?.title))
+          return resolve(undefined);
+        const question = { Dialog, title: props?.title };
+        open.add(question);
         const key = nextKey++;
         const onAnswer = (answer) => {
+          open.delete(question);
           setWaiting((dialogs) => dialogs.filter((dialog) => dialog.key !== String(key)));
           resolve(answer);
         };

@@ -1,7 +1,8 @@
-import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from "react-native";
+import { Animated, KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, space } from "../../data/theme";
 import { Scroller } from "../layout/Scroller";
+import { Backdrop } from "./Backdrop";
 import { Overlay } from "./Overlay";
 import { SheetTitle } from "./SheetTitle";
 import { useEntrance } from "./useEntrance";
@@ -17,7 +18,7 @@ export const Sheet = ({ title, onClose, footer, scroll = true, children }) => {
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.scrim, { paddingTop: insets.top + space.xl }]}
       >
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={onClose} />
         <Animated.View style={[styles.card, !scroll && styles.tall, { paddingBottom: insets.bottom }, entrance]}>
           <SheetTitle title={title} onClose={onClose} />
           {scroll ? <Scroller contentContainerStyle={styles.content}>{children}</Scroller> : children}

@@ -12,7 +12,11 @@ export const Header = ({ title, right, flat, children }) => {
   return (
     <BlushTop flat={flat}>
       <View style={styles.bar}>
-        <IconButton icon="arrow-left" label={t("common.back")} onPress={() => navigation.goBack()} />
+        <IconButton
+          icon="arrow-left"
+          label={t("common.back")}
+          onPress={() => navigation.isFocused() && navigation.goBack()}
+        />
         <Text variant="subheading" heading={1} centered numberOfLines={2} style={styles.title}>
           {title}
         </Text>

@@ -1,8 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { Pressable, StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors, radii, sizes, space } from "../../data/theme";
+import { Backdrop } from "../feedback/Backdrop";
 import { Overlay } from "../feedback/Overlay";
 import { SheetTitle } from "../feedback/SheetTitle";
 
@@ -13,7 +14,7 @@ export const DraggableSheet = ({ title, onClose, children }) => {
   return (
     <Overlay label={title} onClose={onClose}>
       <GestureHandlerRootView style={styles.scrim}>
-        <Pressable aria-hidden accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Backdrop onPress={onClose} />
         <BottomSheet
           enablePanDownToClose
           // By default the sheet is one "adjustable" element, which hides its buttons from screen readers.
