@@ -4,6 +4,7 @@ import { trimToNull } from "../utils/text.js";
 import { parsePrice, priceDigits } from "./money.js";
 import { entryProblems } from "./product.js";
 import { reminderChoiceProblem } from "./reminders.js";
+import { currenciesOf } from "./sheets/prices.js";
 
 const TEXT_FIELDS = ["name", "brand", "shade", "storage", "notes", "barcode"];
 const CHOSEN_FIELDS = ["category", "type", "shadeColor", "status", "purchaseDate", "openedAt", "useByOverride"];
@@ -24,6 +25,12 @@ export const toFormValues = (product, { photos = [], reminder = null } = {}) => 
 const readNumber = (text, shape) => (text.trim() ? Number(shape.exec(text.trim())?.[1].replace(",", ".")) : null);
 
 const readSize = (text) => readNumber(text.replace(/^\s*([1-9]\d{0,2}),(\d{3})\s*$/, "$1$2"), /^(\d*[.,]?\d+)$/);
+
+/** The currency that a typed price names, as "19,99 €" does. `current` stays when the sign fits it or there is none. */
+export const currencyOfPrice = (text, current) => {
+  const named = parsePrice(text, current).marks?.map(currenciesOf).find(Boolean);
+  return !named || named.includes(current) ? current : named[0];
+};
 
 /** The product's fields, and a price problem if the price could not be read. */
 export const readFormValues = (values) => {

@@ -133,3 +133,45 @@ test("days left are counted again on return to the foreground", async () => {
   await act(async () => ["background", "active"].forEach((state) => listeners.forEach((listener) => listener(state))));
   await see("1 day");
 });
+
+test.each([
+  ["19,99 €", "€19.99"],
+  ["£5", "£5.00"],
+  ["1980 JPY", "¥1,980"],
+  ["$19.99", "$19.99"],
+])("a price typed as %s is saved as %s", async (typed, shown) => {
+  await showApp(await createPhone(), "ProductNew");
+  await fill("Name", "Blush");
+  await fill("Price", typed);
+  await press("Save");
+  await see(shown);
+});
+
+test("Detail shows the reminder that was chosen", async () => {
+  await showApp(await createPhone(), "ProductNew");
+  await fill("Name", "Blush");
+  await pressRole("radio", "30 days");
+  await press("Save");
+  await screen.findByRole("button", { name: "Log use" });
+  await see("Review every 30 days");
+});
+
+test("a link cannot edit a deleted product", async () => {
+  const world = await createPhone();
+  const [{ id }] = await world.addProducts([{ deletedAt: world.clock.now() }]);
+  await showApp(world, "ProductEdit", { id });
+  await see("This product isn't here");
+});
+
+test("a link with an unknown category starts the form on the usual one", async () => {
+  await showApp(await createPhone(), "ProductNew", { category: "hats" });
+  await see("Makeup");
+});
+
+test("a wrong price range says why the filters cannot be applied", async () => {
+  const world = await createPhone();
+  await world.addProducts([{ priceMinor: 100 }]);
+  await showApp(world, "Filters");
+  await fill("From", "abc");
+  await see("Check: Price");
+});

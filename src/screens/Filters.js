@@ -5,6 +5,7 @@ import { Button } from "../components/controls/Button";
 import { Chip } from "../components/controls/Chip";
 import { ChipRow } from "../components/controls/ChipRow";
 import { Choices } from "../components/controls/Choices";
+import { FieldError } from "../components/controls/FieldError";
 import { Screen } from "../components/layout/Screen";
 import { Section } from "../components/layout/Section";
 import { filterProducts, NO_FILTERS, readPriceRange } from "../rules/filters";
@@ -65,6 +66,7 @@ export const Filters = ({ navigation }) => {
   );
 
   const { price, problems } = readPriceRange(range);
+  const isPriceWrong = !!(problems.min || problems.max);
   const filters = { ...draft, price };
   const count = filterProducts(products, filters, { category, today, summaries }).length;
   const set = (name) => (value) => setDraft({ ...draft, [name]: value });
@@ -85,11 +87,10 @@ export const Filters = ({ navigation }) => {
       title={t("catalogue.filters.title")}
       right={<Button kind="link" title={t("catalogue.filters.reset")} onPress={reset} />}
       footer={
-        <Button
-          title={t("catalogue.filters.show", { count })}
-          disabled={!!(problems.min || problems.max)}
-          onPress={apply}
-        />
+        <>
+          <FieldError message={isPriceWrong && t("catalogue.form.check", { fields: t("common.fields.priceMinor") })} />
+          <Button title={t("catalogue.filters.show", { count })} disabled={isPriceWrong} onPress={apply} />
+        </>
       }
     >
       <Choices

@@ -1,21 +1,25 @@
 import { useNavigation } from "@react-navigation/native";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { useDispatch } from "react-redux";
+import { useDispatch, useSelector } from "react-redux";
 import { useFormat } from "../../components/app/useFormat";
 import { Button } from "../../components/controls/Button";
 import { Row } from "../../components/controls/Row";
 import { Text } from "../../components/controls/Text";
 import { useAsk } from "../../components/feedback/Dialogs";
 import { FactTable } from "../../components/product/FactTable";
+import { placeIcon } from "../../data/placeIcons";
 import { space } from "../../data/theme";
 import { RECORD_TYPES } from "../../rules/recordTypes";
+import { intervalOf, scheduleOf } from "../../rules/reminders";
 import { updateProduct } from "../../store/productActions";
+import { selectPlace } from "../../store/slices/places.slice";
+import { selectReminderChoice } from "../../store/slices/reminders.slice";
 import { useAddProduct } from "../hooks/useAddProduct";
 import { useProductActions } from "../hooks/useProductActions";
 import { RatingSection } from "./RatingSection";
 
-const factsOf = (t, format, product) => {
+const factsOf = (t, format, product, reminder) => {
   const { category, type, priceMinor, currency, size, sizeUnit, purchaseDate, openedAt, paoMonths, barcode } = product;
   const isPriced = priceMinor !== null;
   return [
@@ -27,6 +31,10 @@ const factsOf = (t, format, product) => {
     [t("common.fields.purchaseDate"), purchaseDate && format.day(purchaseDate)],
     [t("common.fields.openedAt"), openedAt && format.day(openedAt)],
     [t("catalogue.detail.pao"), paoMonths && t("common.months", { count: paoMonths })],
+    [
+      t("common.fields.reminder"),
+      reminder && t(`reminders.schedule.${reminder.kind}`, { count: intervalOf(scheduleOf(reminder)) }),
+    ],
     [t("common.fields.barcode"), barcode],
   ];
 };
@@ -40,6 +48,8 @@ export const AboutTab = ({ product }) => {
   const addProduct = useAddProduct();
   const { open } = useProductActions();
   const { id, notes, storage, status, shadeColor } = product;
+  const reminder = useSelector((state) => status !== "archived" && selectReminderChoice(state, id));
+  const place = useSelector((state) => storage && selectPlace(state, storage));
 
   const editNotes = () =>
     ask.prompt({
@@ -79,13 +89,13 @@ export const AboutTab = ({ product }) => {
       </Row>
       {!!storage && (
         <Row
-          icon="dresser-outline"
+          icon={place ? placeIcon(place) : "dresser-outline"}
           title={storage}
           subtitle={t("common.fields.storage")}
           onPress={status === "archived" ? undefined : () => navigation.push("Place", { name: storage })}
         />
       )}
-      <FactTable facts={factsOf(t, format, product)} />
+      <FactTable facts={factsOf(t, format, product, reminder)} />
       {!!shadeColor && status !== "archived" && (
         <Row
           icon="palette-outline"

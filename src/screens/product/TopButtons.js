@@ -20,7 +20,9 @@ export const TopButtons = ({ product, scrolledAway }) => {
   const ids = [product.id];
   const archived = product.status === "archived";
 
-  const andLeave = (action) => async () => (await action(ids)) && navigation.goBack();
+  // This screen may have been left already, by a first tap or while an action was being saved.
+  const leave = () => navigation.isFocused() && navigation.goBack();
+  const andLeave = (action) => async () => (await action(ids)) && leave();
 
   const showMore = async () => {
     const choices = [
@@ -37,7 +39,7 @@ export const TopButtons = ({ product, scrolledAway }) => {
 
   return (
     <View style={[styles.bar, scrolledAway && styles.filled, { paddingTop: insets.top + space.md }]}>
-      <IconButton icon="arrow-left" label={t("common.back")} fill={colors.page} onPress={() => navigation.goBack()} />
+      <IconButton icon="arrow-left" label={t("common.back")} fill={colors.page} onPress={leave} />
       {scrolledAway && (
         <Text aria-hidden variant="strong" centered numberOfLines={1} style={styles.name}>
           {product.name}

@@ -5,6 +5,7 @@ import { IconButton } from "../../components/controls/IconButton";
 import { useAsk } from "../../components/feedback/Dialogs";
 import { SideBySide } from "../../components/layout/SideBySide";
 import { isCurrency, parsePrice } from "../../rules/money";
+import { currencyOfPrice } from "../../rules/productForm";
 import { CurrencyPicker } from "../shared/CurrencyPicker";
 import { TextEntry } from "./TextEntry";
 
@@ -17,6 +18,11 @@ export const PriceFields = () => {
   const currency = typedCurrency.trim().toUpperCase();
   const { minor } = parsePrice(typedPrice, currency);
 
+  const followSign = (text) => {
+    const named = currencyOfPrice(text, currency);
+    if (named !== currency) setValue("currency", named, { shouldValidate: true });
+  };
+
   const chooseCurrency = async () => {
     const code = await ask.custom(CurrencyPicker, { selected: currency });
     if (code) setValue("currency", code, { shouldValidate: true });
@@ -27,6 +33,7 @@ export const PriceFields = () => {
       <TextEntry
         name="priceMinor"
         inputMode="decimal"
+        onTyped={followSign}
         hint={
           minor != null && isCurrency(currency) && t("catalogue.form.readAs", { price: format.money(minor, currency) })
         }
