@@ -77,6 +77,7 @@ describe.each(Object.keys(LANGUAGES).filter((language) => language !== "en"))("%
     const prompt = expect.stringMatching(/^[^"\\]+$/);
     expect(ios).toEqual({
       NSCameraUsageDescription: prompt,
+      NSLocalNetworkUsageDescription: prompt,
       NSLocationWhenInUseUsageDescription: prompt,
       NSPhotoLibraryUsageDescription: prompt,
     });
