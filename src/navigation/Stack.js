@@ -5,7 +5,8 @@ import { useTranslation } from "react-i18next";
 import { useDevice } from "../components/app/DeviceContext";
 import { colors } from "../data/theme";
 import { Collection } from "../screens/Collection";
-import { linking, ROUTES } from "./routes";
+import { linking } from "./linking";
+import { ROUTES } from "./routes";
 import { RouteScreen } from "./RouteScreen";
 import { stackProps } from "./stackProps";
 

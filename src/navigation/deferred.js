@@ -1,4 +1,9 @@
 // All that the first screen does not need. The web build loads it as one more script, once that screen is up.
+
+// Evaluated now, so that opening Reminders or the form does not wait for them.
+import "react-native-gesture-handler";
+import "react-native-reanimated";
+
 export { Archive } from "../screens/Archive";
 export { BeforeYouBuy } from "../screens/BeforeYouBuy";
 export { Deleted } from "../screens/Deleted";

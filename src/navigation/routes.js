@@ -33,12 +33,3 @@ export const ROUTES = {
 export const MENU = Object.entries(ROUTES)
   .filter(([, route]) => route.menu)
   .map(([name, route]) => ({ name, ...route }));
-
-export const linking = {
-  prefixes: ["makeupinventory://"],
-  config: {
-    // A link opens over the Collection, so Back always has somewhere to go.
-    initialRouteName: "Collection",
-    screens: Object.fromEntries(Object.entries(ROUTES).map(([name, { path }]) => [name, path])),
-  },
-};

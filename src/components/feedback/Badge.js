@@ -1,14 +1,14 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet } from "react-native";
 import { radii, space, tones } from "../../data/theme";
 import { Text } from "../controls/Text";
+import { Gradient } from "./Gradient";
 
 export const Badge = ({ title, tone = "quiet" }) => (
-  <LinearGradient colors={tones[tone].fill} style={styles.badge}>
+  <Gradient tone={tone} style={styles.badge}>
     <Text variant="captionStrong" color={tones[tone].text}>
       {title}
     </Text>
-  </LinearGradient>
+  </Gradient>
 );
 
 const styles = StyleSheet.create({

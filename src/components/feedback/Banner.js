@@ -1,16 +1,16 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, View } from "react-native";
 import { radii, space, tones } from "../../data/theme";
 import { Icon } from "../controls/Icon";
 import { Text } from "../controls/Text";
 import { Touchable } from "../controls/Touchable";
+import { Gradient } from "./Gradient";
 
 /** A note in a tone of the theme. With `onPress` its words are a button. `children` go beneath them. */
 export const Banner = ({ tone = "quiet", icon, title, message, label, onPress, style, children }) => {
-  const { text, fill } = tones[tone];
+  const { text } = tones[tone];
   const Body = onPress ? Touchable : View;
   return (
-    <LinearGradient colors={fill} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={[styles.banner, style]}>
+    <Gradient tone={tone} style={[styles.banner, style]}>
       <Body style={styles.body} {...(onPress && { onPress, label })}>
         {icon && <Icon name={icon} color={text} />}
         <View style={styles.words}>
@@ -28,7 +28,7 @@ export const Banner = ({ tone = "quiet", icon, title, message, label, onPress, s
         {onPress && <Icon name="arrow-top-right" size={20} color={text} />}
       </Body>
       {children}
-    </LinearGradient>
+    </Gradient>
   );
 };
 

@@ -5,6 +5,8 @@ import { sizes, space } from "../../data/theme";
 const byId = (item) => item.id;
 // FlashList would otherwise follow the first visible row when a search or sort reorders the data.
 const STAY_PUT = { disabled: true };
+// Every row drawn beyond the edge is drawn again on each key press of a search.
+const DRAW_DISTANCE = 150;
 const Gap = () => <View style={styles.gap} />;
 
 /** A virtualised list between the gutters. It takes FlashList's props; items are keyed by `id`. */
@@ -14,6 +16,7 @@ export const List = ({ header, empty, footer, inSheet, gutter = space.gutter, ..
   return (
     <FlashList
       tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={byId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_PUT}
