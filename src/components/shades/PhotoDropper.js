@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
 import { colors, radii, sizes, space } from "../../data/theme";
 import { Photo, sizeInFrame } from "../photos/Photo";
-import { StripPhoto } from "../photos/StripPhoto";
+import { PhotoStrip } from "../photos/PhotoStrip";
 
 const MARKER = 36;
 const SHARE_OF_HEIGHT = 0.38;
@@ -41,19 +41,7 @@ export const PhotoDropper = ({ photos, color, onPick }) => {
         )}
       </Pressable>
       {photos.length > 1 && (
-        <View role="radiogroup" aria-label={t("photos.title")} style={styles.strip}>
-          {photos.map((other, at) => (
-            <StripPhoto
-              key={other.id}
-              photo={other}
-              index={at}
-              total={photos.length}
-              size={sizes.target}
-              selected={at === index}
-              onPress={() => setIndex(at)}
-            />
-          ))}
-        </View>
+        <PhotoStrip photos={photos} size={sizes.target} selectedIndex={index} onSelect={setIndex} />
       )}
     </View>
   );
@@ -75,5 +63,4 @@ const styles = StyleSheet.create({
     outlineColor: colors.ink,
     pointerEvents: "none",
   },
-  strip: { flexDirection: "row", gap: space.sm },
 });

@@ -8,7 +8,7 @@ import { IconButton } from "../../components/controls/IconButton";
 import { Text } from "../../components/controls/Text";
 import { textScale } from "../../components/controls/textScale";
 import { useAsk } from "../../components/feedback/Dialogs";
-import { StripPhoto } from "../../components/photos/StripPhoto";
+import { PhotoStrip } from "../../components/photos/PhotoStrip";
 import { colors, radii, sizes, space } from "../../data/theme";
 import { MAX_PHOTOS } from "../../rules/photos";
 import { CutOutButton } from "./CutOutButton";
@@ -83,21 +83,7 @@ export const PhotosField = ({ value, onChange, onWork }) => {
       <View style={styles.wrapping}>
         <View style={styles.tiles}>
           {total > 0 && (
-            <View role="radiogroup" aria-label={t("photos.title")} style={styles.tiles}>
-              {photos.map((photo, at) => (
-                <StripPhoto
-                  key={photo.id}
-                  photo={photo}
-                  index={at}
-                  total={total}
-                  size={size}
-                  selected={at === index}
-                  showsCover={total > 1}
-                  onPress={() => setWanted(at)}
-                  onMove={total > 1 ? (to) => move(photo, to) : undefined}
-                />
-              ))}
-            </View>
+            <PhotoStrip photos={photos} size={size} selectedIndex={index} onSelect={setWanted} onMove={move} />
           )}
           {Array.from({ length: edits.arriving }, (_, at) => (
             <View key={at} style={[styles.arriving, square]}>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
+import { GestureDetector, GestureHandlerRootView } from "react-native-gesture-handler";
 import { createPhone, fill, press, pressRole, settle, showApp } from "../../../test/phone";
 import { localPicture } from "../../device/images.local";
 import { photoPath } from "../../rules/photos";
@@ -124,4 +125,13 @@ test("a row shows a synced photo once its bytes arrive", async () => {
   await act(() => world.device.files.write(photoPath(photo), Uint8Array.of(1)));
   await settle(world);
   expect(thumbnails()).toHaveLength(1);
+});
+
+// A phone throws without one, and the library skips that check in tests.
+test("every gesture in the form and the colour sheet has a gesture root above it", async () => {
+  await showApp(world, "ProductNew");
+  await add([100, 200]);
+  await press("Pick a colour");
+  const isRooted = (node) => !!node && (node.type === GestureHandlerRootView || isRooted(node.parent));
+  expect(screen.UNSAFE_getAllByType(GestureDetector).map(isRooted)).toEqual([true, true, true, true]);
 });
