@@ -133,3 +133,24 @@ test("the free plan at its limit offers Upgrade and opens no form", async (t) =>
   await app.press("Lifetime");
   await app.field("Name").waitFor();
 });
+
+test("the form after Save and add another survives a reload with what it kept", async (t) => {
+  const app = await openApp(t);
+  await addProduct(app, LIPSTICK);
+  await app.press("Bought again", "Save and add another");
+  await app.page.waitForFunction(() => document.querySelector("[aria-label=Name]")?.value === "");
+  await fillForm(app, { Name: "Lip Liner" });
+  await app.page.waitForFunction(() => localStorage.getItem("collection/productDraft")?.includes("Lip Liner"));
+  await app.page.reload();
+  assert.equal(await app.field("Name").inputValue(), "Lip Liner");
+  assert.equal(await app.field("Brand").inputValue(), "Maison Ève");
+});
+
+test("the browser's Back asks before changes are lost", async (t) => {
+  const app = await openApp(t);
+  await app.press("Add product");
+  await fillForm(app, { Name: "Cloud Blush" });
+  await app.page.evaluate(() => history.back());
+  await app.press("Keep editing");
+  assert.equal(await app.field("Name").inputValue(), "Cloud Blush");
+});

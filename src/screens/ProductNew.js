@@ -22,6 +22,8 @@ export const ProductNew = ({ route, navigation }) => {
 
   const afterSave = ({ id, name, brand, category, storage }, { another }) => {
     if (another && selectHasRoom(store.getState())) {
+      // Otherwise a reload would start again from the product that the last one copied.
+      navigation.replaceParams({});
       setStart({ brand, category, storage });
       toast({ message: t("catalogue.form.saved", { name }) });
     } else {

@@ -4,7 +4,7 @@ import { abandonForm, changedValues, keepDraft } from "../../store/productFormAc
 import { useLeaveGuard } from "../hooks/useLeaveGuard";
 
 /** Keeps a draft of what is typed, and asks before it is thrown away. Gives `finish(go)`, for once it is saved. */
-export const useUnsavedWork = ({ key, initial, draft }, { subscribe, getValues }) => {
+export const useUnsavedWork = ({ key, base, initial, draft }, { subscribe, getValues }) => {
   const dispatch = useDispatch();
   const [unsaved, setUnsaved] = useState(!!draft);
   const finished = useRef(false);
@@ -17,11 +17,15 @@ export const useUnsavedWork = ({ key, initial, draft }, { subscribe, getValues }
         callback: ({ values }) => {
           if (finished.current) return;
           const changed = changedValues(values, initial);
-          setUnsaved(Object.keys(changed).length > 0);
-          dispatch(keepDraft(key, changed));
+          const hasChanges = Object.keys(changed).length > 0;
+          // A new form starts from whatever was last saved or browsed, which may differ when its draft comes back.
+          const { brand, category, storage, currency } = values;
+          const start = hasChanges && !base.id && { brand, category, storage, currency };
+          setUnsaved(hasChanges);
+          dispatch(keepDraft(key, { ...start, ...changed }));
         },
       }),
-    [subscribe, initial, key, dispatch]
+    [subscribe, base.id, initial, key, dispatch]
   );
 
   return (go) => {
