@@ -5,9 +5,10 @@ const FINGER_WIDTH = 24;
 
 let lastTap = null;
 
-// A browser counts clicks itself, in `detail`. A phone gives only where and when.
-const followsLastTap = ({ detail, pageX, pageY }, at) =>
-  (detail === undefined || detail > 1) &&
+// A browser counts clicks itself, in `detail`. A phone gives only where and when. A browser's touches are left alone,
+// because it counts the separate taps of a script as one run.
+const followsLastTap = ({ detail, pointerType, pageX, pageY }, at) =>
+  (detail === undefined || (detail > 1 && pointerType !== "touch")) &&
   at - lastTap.at < DOUBLE_TAP_MS &&
   Math.hypot(pageX - lastTap.pageX, pageY - lastTap.pageY) < FINGER_WIDTH;
 
