@@ -13,9 +13,10 @@ import { connect } from "./src/db/connect";
 import { openDatabase } from "./src/db/database";
 import { createDevice } from "./src/device/device";
 import { VisionHost } from "./src/device/VisionHost";
+import { Rehearsal } from "./src/navigation/Rehearsal";
 import { Shell } from "./src/navigation/Shell";
 import { Recovery } from "./src/screens/Recovery";
-import { selectSettings } from "./src/store/slices/settings.slice";
+import { SETTINGS_KEY } from "./src/store/slices/settings.slice";
 import { openStore } from "./src/store/store";
 
 const clock = { now: () => Date.now() };
@@ -34,32 +35,37 @@ const openCollection = async () => {
   return store;
 };
 
-// Neither a font nor a language that fails to load may keep people from their collection.
-const launch = async () => {
-  const fonts = loadAsync({ NotoSerif_400Regular, NotoSerif_700Bold, ...ICON_FONT }).catch(console.warn);
-  const outcome = await openCollection().then(
-    (store) => ({ store }),
-    (error) => ({ error })
-  );
-  const language = outcome.store && selectSettings(outcome.store.getState()).language;
-  await Promise.all([fonts, applyLocale(localeFor(language, device.getLocales())).catch(console.warn)]);
-  return outcome;
+const loadLanguage = async () => {
+  const settings = await device.preferences.get(SETTINGS_KEY).catch(() => null);
+  await applyLocale(localeFor(settings?.language, device.getLocales()));
 };
 
+// Neither a font nor a language that fails to load may keep people from their collection.
+const loadText = () =>
+  Promise.allSettled([loadAsync({ NotoSerif_400Regular, NotoSerif_700Bold, ...ICON_FONT }), loadLanguage()]);
+
 preventAutoHideAsync();
-const launching = launch();
+const opening = openCollection().then(
+  (store) => ({ store }),
+  (error) => ({ error })
+);
 
 export const App = () => {
-  const [{ store, error }, setOutcome] = useState({});
+  const [{ rehearsing, store, error }, setStage] = useState({});
 
   useEffect(() => {
-    launching.then(setOutcome).then(hideAsync);
+    loadText()
+      .then(() => setStage({ rehearsing: true }))
+      .then(() => opening)
+      .then(setStage)
+      .then(hideAsync);
   }, []);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <GestureRoot>
+        {rehearsing && <Rehearsal />}
         {store && <Shell store={store} device={device} />}
         {error && <Recovery error={error} onRetry={() => reloadAppAsync()} />}
       </GestureRoot>

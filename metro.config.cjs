@@ -10,4 +10,11 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
+// Builds inline these settings, but Metro's cache does not notice when one changes.
+config.cacheVersion += JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
+    .sort()
+);
+
 module.exports = config;

@@ -1,21 +1,24 @@
 import { BLANK, TYPE_NAMES } from "../rules/recordTypes.js";
-import { isAmong } from "./tables.js";
+import { isAmong, TABLES } from "./tables.js";
 
+const SUMMARY = "id, count, firstDay, lastDay";
 const toSummary = ([id, count, firstDay, lastDay]) => ({ id, count, firstDay, lastDay });
 
-export const summariesOf = async (tx, productIds) => {
-  const [where, params] = productIds ? [isAmong("id"), [JSON.stringify(productIds)]] : ["count > 0", []];
-  return (await tx.rows("id, count, firstDay, lastDay", `useSummary WHERE ${where}`, params)).map(toSummary);
-};
+export const summariesOf = async (tx, productIds) =>
+  (await tx.rows(SUMMARY, `useSummary WHERE ${isAmong("id")}`, [JSON.stringify(productIds)])).map(toSummary);
 
 /** Everything the store holds: live records, products in Recently deleted, and a summary in place of the use log. */
 export const loadCollection = async (tx) => {
   const types = TYPE_NAMES.filter((type) => type !== "useLog");
-  const lists = await Promise.all([
-    ...types.map((type) => tx.find(type, type === "product" ? "name IS NOT NULL" : "deletedAt IS NULL")),
-    summariesOf(tx),
+  const [summaries, ...tables] = await tx.rowsOfEach([
+    [SUMMARY, "useSummary WHERE count > 0"],
+    ...types.map((type) => [
+      TABLES[type].selection,
+      `${type} WHERE ${type === "product" ? "name IS NOT NULL" : "deletedAt IS NULL"}`,
+    ]),
   ]);
-  return Object.fromEntries([...types, "useSummary"].map((type, index) => [type, lists[index]]));
+  const records = types.map((type, index) => [type, tables[index].map(TABLES[type].fromRow)]);
+  return { ...Object.fromEntries(records), useSummary: summaries.map(toSummary) };
 };
 
 export const countActiveProducts = async (tx) =>

@@ -22,9 +22,16 @@ export const createTransaction = (connection, { now, deviceId }) => {
   const first = async (sql, params) => (await all(sql, params))[0] ?? null;
   const run = (sql, params = []) => connection.runAsync(sql, params);
 
-  /** Rows as arrays of the selected values. Much faster than `all` for many rows. */
-  const rows = async (selection, from, params) =>
-    JSON.parse((await first(`SELECT json_group_array(json_array(${selection})) AS json FROM ${from}`, params)).json);
+  /** Several `[selection, from]` queries in one trip, each giving rows as arrays of the selected values. */
+  const rowsOfEach = async (queries, params) => {
+    const columns = queries.map(
+      ([selection, from], index) => `(SELECT json_group_array(json_array(${selection})) FROM ${from}) AS "${index}"`
+    );
+    return Object.values(await first(`SELECT ${columns}`, params)).map((json) => JSON.parse(json));
+  };
+
+  /** Much faster than `all` for many rows. */
+  const rows = async (selection, from, params) => (await rowsOfEach([[selection, from]], params))[0];
 
   /** `where` may end in ORDER BY and LIMIT. Deleted records are included unless it leaves them out. */
   const find = async (type, where = "true", params = []) => {
@@ -78,6 +85,7 @@ export const createTransaction = (connection, { now, deviceId }) => {
     first,
     run,
     rows,
+    rowsOfEach,
     find,
     findAmong,
     get,

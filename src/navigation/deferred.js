@@ -32,4 +32,5 @@ export { UseHistory } from "../screens/UseHistory";
 export { Value } from "../screens/Value";
 export { Watchlist } from "../screens/Watchlist";
 export { Wishlist } from "../screens/Wishlist";
+export { loadDecoder } from "../components/scanner/decoder";
 export { startWatchers } from "../store/watchers";

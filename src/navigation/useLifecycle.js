@@ -6,6 +6,8 @@ import { loadDeferred } from "./useDeferred";
 
 // Lets the first rows paint before background work begins.
 const SETTLE_MS = 150;
+// A browser fetches its barcode decoder ahead of need, so that scanning works after going offline.
+const PRELOAD_MS = 3000;
 
 /** Tells the store about midnight and returns to the foreground, and starts its background work. */
 export const useLifecycle = (store, clock) => {
@@ -26,6 +28,14 @@ export const useLifecycle = (store, clock) => {
       store.dispatch(appResumed({ launch: true }));
     }, SETTLE_MS);
 
+    const preloading = setTimeout(
+      () =>
+        loadDeferred()
+          .then(({ loadDecoder }) => loadDecoder())
+          .catch(() => {}),
+      PRELOAD_MS
+    );
+
     const subscription = AppState.addEventListener("change", (state) => {
       // iOS is "inactive" under a permission prompt or the app switcher, which is not leaving.
       const foreground = state !== "background";
@@ -40,6 +50,7 @@ export const useLifecycle = (store, clock) => {
       mounted = false;
       clearTimeout(midnight);
       clearTimeout(settling);
+      clearTimeout(preloading);
       subscription.remove();
       store.stopListening();
     };

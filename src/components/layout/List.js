@@ -7,6 +7,8 @@ const byId = (item) => item.id;
 const STAY_PUT = { disabled: true };
 // Every row drawn beyond the edge is drawn again on each key press of a search.
 const DRAW_DISTANCE = 150;
+// FlashList would fill the screen two rows at a time, with a layout after each pair.
+const FIRST_PASS = { initialDrawBatchSize: 7 };
 const Gap = () => <View style={styles.gap} />;
 
 /** A virtualised list between the gutters. It takes FlashList's props; items are keyed by `id`. */
@@ -17,6 +19,7 @@ export const List = ({ header, empty, footer, inSheet, gutter = space.gutter, ..
     <FlashList
       tabIndex={0}
       drawDistance={DRAW_DISTANCE}
+      overrideProps={FIRST_PASS}
       keyExtractor={byId}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={STAY_PUT}
