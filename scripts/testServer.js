@@ -1,3 +1,3 @@
 import { runNodeTests } from "./nodeTests.js";
 
-runNodeTests(["server", "test/sync"]);
+runNodeTests(["server", "test/sync", "test/formats"]);

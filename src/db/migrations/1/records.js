@@ -45,6 +45,7 @@ export const records = [
   table("wishItem", "name TEXT, brand TEXT, priority INTEGER, note TEXT, createdAt INTEGER"),
   table("watchTerm", "term TEXT"),
   table("place", "name TEXT, kind TEXT"),
+  table("productVersion", "productId TEXT, content TEXT, editedAt INTEGER"),
   `
   CREATE TABLE meta (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
   CREATE INDEX photoByOwner ON photo (ownerId);

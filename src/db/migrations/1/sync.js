@@ -16,10 +16,6 @@ const SYNCED_TABLES = [
 const waitingIndex = (table) => `CREATE INDEX ${table}Waiting ON ${table} (updatedAt) WHERE syncedAt IS NOT updatedAt;`;
 
 export const sync = `
-  CREATE TABLE productVersion (
-    id TEXT PRIMARY KEY NOT NULL, productId TEXT, content TEXT, editedAt INTEGER,
-    updatedAt INTEGER NOT NULL, deletedAt INTEGER, deviceId TEXT, syncedAt INTEGER
-  );
   ${SYNCED_TABLES.map(waitingIndex).join("")}
 
   -- A refusal holds for one stamp of a record, so the next edit is offered again.
