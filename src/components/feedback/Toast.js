@@ -13,13 +13,15 @@ export const Toast = ({ message, actions = [], failed, above, onAction }) => (
       <Text variant="small" color={colors.onInk} style={styles.message}>
         {message}
       </Text>
-      {actions.map((action) => (
-        <Touchable key={action.title} onPress={() => onAction(action)} style={styles.action}>
-          <Text variant="smallStrong" color={colors.blush}>
-            {action.title}
-          </Text>
-        </Touchable>
-      ))}
+      <View style={styles.actions}>
+        {actions.map((action) => (
+          <Touchable key={action.title} onPress={() => onAction(action)} style={styles.action}>
+            <Text variant="smallStrong" color={colors.blush}>
+              {action.title}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
     </View>
   </Column>
 );
@@ -40,5 +42,6 @@ const styles = StyleSheet.create({
   },
   failed: { backgroundColor: colors.danger },
   message: { flexGrow: 1, flexShrink: 1, flexBasis: 160 * textScale, padding: space.sm },
+  actions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "flex-end", maxWidth: "100%" },
   action: { justifyContent: "center", paddingHorizontal: space.md },
 });

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, radii, space } from "../../data/theme";
 import { Text } from "../controls/Text";
 
-const LONG_VALUE = 8;
+const LONG_VALUE = 7;
 
 /** A figure over its label, read as "label: value". */
 export const Tile = ({ label, value }) => (
