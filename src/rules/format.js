@@ -47,6 +47,7 @@ export const createFormat = (locale) => {
     money,
     day,
     number,
+    decimalMark: () => (number(0.5, 1).includes(",") ? "," : "."),
     costPerUse: (product, uses) => share(product.priceMinor, uses, product.currency),
     pricePerUnit: (product) => share(product.priceMinor, product.size, product.currency),
     totals: (totals) => totals.map(({ minor, currency }) => money(minor, currency)).join(" · "),

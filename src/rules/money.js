@@ -47,11 +47,11 @@ export const parsePrice = (text, currency) => {
 };
 
 /** Minor units as plain digits, "27.00", which parsePrice reads back unchanged. */
-export const priceDigits = (minor, currency) => {
+export const priceDigits = (minor, currency, decimalMark = ".") => {
   if (minor == null) return "";
   const digits = currencyDigits(currency);
   const padded = String(minor).padStart(digits + 1, "0");
-  return digits ? `${padded.slice(0, -digits)}.${padded.slice(-digits)}` : padded;
+  return digits ? `${padded.slice(0, -digits)}${decimalMark}${padded.slice(-digits)}` : padded;
 };
 
 /** Rounded half up, in minor units. Null with no price or no logged use. */

@@ -44,7 +44,7 @@ test("any price survives being shown in its field and read again", () => {
   const price = fc.integer({ min: 0, max: MAX_PRICE_MINOR });
   fc.assert(
     fc.property(price, fc.constantFrom("USD", "JPY", "KWD", "CLF"), (minor, currency) => {
-      expect(parsePrice(priceDigits(minor, currency), currency).minor).toBe(minor);
+      for (const mark of ".,") expect(parsePrice(priceDigits(minor, currency, mark), currency).minor).toBe(minor);
     })
   );
 });

@@ -12,10 +12,10 @@ const CHOSEN_FIELDS = ["category", "type", "shadeColor", "status", "purchaseDate
 const pick = (source, names, convert = (value) => value) =>
   Object.fromEntries(names.map((name) => [name, convert(source[name])]));
 
-export const toFormValues = (product, { photos = [], reminder = null } = {}) => ({
+export const toFormValues = (product, { photos = [], reminder = null, decimalMark } = {}) => ({
   ...pick(product, [...TEXT_FIELDS, "currency", "paoMonths", "size"], (value) => String(value ?? "")),
   ...pick(product, CHOSEN_FIELDS, (value) => value ?? null),
-  priceMinor: priceDigits(product.priceMinor, product.currency),
+  priceMinor: priceDigits(product.priceMinor, product.currency, decimalMark),
   sizeUnit: product.sizeUnit ?? "ml",
   photos,
   reminder,

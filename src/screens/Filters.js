@@ -1,6 +1,7 @@
 import { useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useDispatch, useSelector } from "react-redux";
+import { useFormat } from "../components/app/useFormat";
 import { Button } from "../components/controls/Button";
 import { Chip } from "../components/controls/Chip";
 import { ChipRow } from "../components/controls/ChipRow";
@@ -31,14 +32,15 @@ const commonest = (products, field) =>
     .sort((a, b) => b[1].length - a[1].length)
     .map(([value]) => value);
 
-const asTyped = (price, currency) => ({
+const asTyped = (price, currency, decimalMark) => ({
   currency: price?.currency ?? currency,
-  min: priceDigits(price?.min, price?.currency),
-  max: priceDigits(price?.max, price?.currency),
+  min: priceDigits(price?.min, price?.currency, decimalMark),
+  max: priceDigits(price?.max, price?.currency, decimalMark),
 });
 
 export const Filters = ({ navigation }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const dispatch = useDispatch();
   const attempt = useAttempt();
   const products = useSelector(selectActiveProducts);
@@ -57,7 +59,7 @@ export const Filters = ({ navigation }) => {
     [products]
   );
   const [draft, setDraft] = useState(useSelector(selectFilters));
-  const [range, setRange] = useState(asTyped(draft.price, currencies[0]));
+  const [range, setRange] = useState(asTyped(draft.price, currencies[0], format.decimalMark()));
   const [view, setView] = useState({ sort: settings.sort, layout: settings.layout });
 
   const types = useMemo(

@@ -34,7 +34,7 @@ const startingProduct = (state, device, { shadeOf, againOf, name, brand, notes, 
  * `params` has the `id` to edit, or what a new product starts with.
  */
 export const openForm =
-  (params) =>
+  (params, decimalMark) =>
   async (_, getState, { device }) => {
     const state = getState();
     const { id, shadeOf, againOf, wishId, barcode } = params;
@@ -43,6 +43,7 @@ export const openForm =
     const initial = toFormValues(base, {
       photos: selectPhotos(state, id ?? againOf),
       reminder: id ? selectReminderChoice(state, id) : null,
+      decimalMark,
     });
     const drafts = await device.preferences.get(DRAFTS_KEY).catch(() => null);
     return { key, base, initial, wishId, draft: drafts?.[key]?.values ?? null };

@@ -128,3 +128,9 @@ test("a refused save keeps the draft and the wish, and a good one clears both", 
   await submit(world, params, {});
   expect(await left()).toEqual([null, false]);
 });
+
+test("a saved price is shown with the language's decimal mark, and read back unchanged", () => {
+  const values = toFormValues({ priceMinor: 2700, currency: "PLN" }, { decimalMark: "," });
+  expect(values.priceMinor).toBe("27,00");
+  expect(readFormValues(values).fields.priceMinor).toBe(2700);
+});

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { priceDigits } from "../../rules/money";
 import { goalProgress, parseGoal } from "../../rules/uses";
 import { useErrorText } from "../app/useErrorText";
+import { useFormat } from "../app/useFormat";
 import { Button } from "../controls/Button";
 import { Choices } from "../controls/Choices";
 import { Field } from "../controls/Field";
@@ -12,11 +13,15 @@ import { useUsageText } from "./useUsageText";
 /** Stays open, with the text, until `save(fields)` works. Answers "remove" when the goal should go. */
 export const GoalDialog = ({ product, count, save, onAnswer }) => {
   const { t } = useTranslation();
+  const format = useFormat();
   const errorText = useErrorText();
   const usageText = useUsageText();
   const { goalUses, goalCostMinor, priceMinor, currency } = product;
   const [kind, setKind] = useState(goalCostMinor && priceMinor && !goalUses ? "cost" : "uses");
-  const [texts, setTexts] = useState({ uses: String(goalUses ?? ""), cost: priceDigits(goalCostMinor, currency) });
+  const [texts, setTexts] = useState({
+    uses: String(goalUses ?? ""),
+    cost: priceDigits(goalCostMinor, currency, format.decimalMark()),
+  });
   const [failure, setFailure] = useState(null);
   const [isSaving, setSaving] = useState(false);
 
