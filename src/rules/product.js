@@ -39,7 +39,6 @@ export const productChanges = {
     product.status === "unopened"
       ? { status: "opened", openedAt: product.purchaseDate > day ? product.purchaseDate : day }
       : null,
-  move: (product, storage, now) => (product.storage === storage ? null : { storage, storedAt: now }),
   archive: (archiveReason, now) => ({ status: "archived", archivedAt: now, archiveReason }),
   unarchive: (product, now) => ({
     status: product.openedAt ? "opened" : "unopened",

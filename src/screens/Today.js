@@ -14,7 +14,7 @@ import { selectActiveCount } from "../store/slices/products.slice";
 import { selectOutsideChanges } from "../store/slices/uses.slice";
 import { readDay } from "../store/usageQueries";
 import { addDays } from "../utils/days";
-import { useLogQuery } from "./hooks/useLogQuery";
+import { useStoredValue } from "./hooks/useStoredValue";
 import { DayList } from "./today/DayList";
 import { Week } from "./today/Week";
 
@@ -38,7 +38,7 @@ export const Today = () => {
     value: reading,
     failed,
     retry,
-  } = useLogQuery(
+  } = useStoredValue(
     useMemo(() => readDay(day, week), [day, week]),
     revision
   );

@@ -22,7 +22,7 @@ import { selectUseCount } from "../store/slices/uses.slice";
 import { readUses } from "../store/usageQueries";
 import { isDay, monthOf } from "../utils/days";
 import { useLogging } from "./hooks/useLogging";
-import { useLogQuery } from "./hooks/useLogQuery";
+import { useStoredValue } from "./hooks/useStoredValue";
 import { useUseDays } from "./hooks/useUseDays";
 import { MonthCalendar } from "./useHistory/MonthCalendar";
 import { UseRow } from "./useHistory/UseRow";
@@ -62,7 +62,7 @@ export const UseHistory = ({ route: { params } }) => {
     () => readUses(id, day ? { from: day, to: day, limit } : { to: isPresent ? undefined : lastDayOf(month), limit }),
     [id, day, month, isPresent, limit]
   );
-  const { value: uses, failed, retry } = useLogQuery(query, summary);
+  const { value: uses, failed, retry } = useStoredValue(query, summary);
 
   const add = async () => {
     const chosen = day ?? (await ask.custom(DayDialog, { title: t("uses.history.add"), value: today, max: today }));

@@ -35,9 +35,6 @@ export const updateProduct = (id, fields) => editProducts([id], () => fields);
 export const markOpened = (ids, day) =>
   editProducts(ids, (product, now) => productChanges.open(product, day ?? dayOf(now)));
 
-export const moveProducts = (ids, storage) =>
-  editProducts(ids, (product, now) => productChanges.move(product, storage, now));
-
 export const archiveProducts = (ids, reason) => editProducts(ids, (_, now) => productChanges.archive(reason, now));
 
 export const unarchiveProducts = (ids) => editProducts(ids, productChanges.unarchive);

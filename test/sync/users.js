@@ -4,6 +4,7 @@ import { derivedId } from "../../src/rules/recordTypes.js";
 import { backUpNow } from "../../src/store/backups/backupActions.js";
 import { openListedBackup, restoreBackup } from "../../src/store/backups/restoreActions.js";
 import { putOwnerPhotos } from "../../src/store/photoActions.js";
+import { moveToPlace } from "../../src/store/placeActions.js";
 import * as products from "../../src/store/productActions.js";
 import { selectPhotos } from "../../src/store/slices/photos.slice.js";
 import { selectAll } from "../../src/store/slices/records.slice.js";
@@ -40,9 +41,7 @@ export const userActions = (random, ledger) => {
     ledger.dropped.add(notes);
     ledger.notes.set(note, id);
   });
-  const move = onProduct(false, (device, { id }) =>
-    device.dispatch(products.moveProducts([id], `Box ${random.below(9)}`))
-  );
+  const move = onProduct(false, (device, { id }) => device.dispatch(moveToPlace([id], `Box ${random.below(9)}`)));
   const logUse = onProduct(false, async (device, { id }) => ledger.uses.set((await device.addUse(id)).id, id));
   const undoUse = async (device) => {
     const use = random.pick(await device.live("useLog"));

@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useSelector } from "react-redux";
 import { selectUseSummary } from "../../store/slices/uses.slice";
 import { readUseDays } from "../../store/usageQueries";
-import { useLogQuery } from "./useLogQuery";
+import { useStoredValue } from "./useStoredValue";
 
 const NONE = [];
 
@@ -13,7 +13,7 @@ export const useUseDays = (productId) => {
     value: days = NONE,
     failed,
     retry,
-  } = useLogQuery(
+  } = useStoredValue(
     useMemo(() => readUseDays(productId), [productId]),
     summary
   );

@@ -14,7 +14,7 @@ import { loadHeatHistory } from "../../store/heatActions";
 import { selectHeat } from "../../store/slices/heat.slice";
 import { selectIsWarmPlace } from "../../store/slices/places.slice";
 import { selectSettings } from "../../store/slices/settings.slice";
-import { useLogQuery } from "../hooks/useLogQuery";
+import { useStoredValue } from "../hooks/useStoredValue";
 import { useTemperature } from "../hooks/useTemperature";
 
 const FIRST_DAYS = 5;
@@ -28,7 +28,7 @@ export const HeatHistory = ({ product }) => {
   const { degrees } = useTemperature();
   const checkedAt = useSelector((state) => selectHeat(state).checkedAt);
   const query = useMemo(() => loadHeatHistory(product.id), [product.id]);
-  const { value: days, failed, retry } = useLogQuery(query, checkedAt);
+  const { value: days, failed, retry } = useStoredValue(query, checkedAt);
   const [shown, setShown] = useState(FIRST_DAYS);
   const isWatched = useSelector(
     (state) => selectSettings(state).heatCheck && isActive(product) && selectIsWarmPlace(state, product.storage)

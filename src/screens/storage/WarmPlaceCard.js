@@ -1,4 +1,3 @@
-import { LinearGradient } from "expo-linear-gradient";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -6,6 +5,7 @@ import { Button } from "../../components/controls/Button";
 import { Icon } from "../../components/controls/Icon";
 import { Text } from "../../components/controls/Text";
 import { Touchable } from "../../components/controls/Touchable";
+import { Gradient } from "../../components/feedback/Gradient";
 import { lookOf } from "../../components/storage/heatLook";
 import { placeIcon } from "../../data/placeIcons";
 import { radii, space, tones } from "../../data/theme";
@@ -24,7 +24,8 @@ export const WarmPlaceCard = ({ place, advice: { level, highC, cabinC, unopened 
   const move = useMoveProducts();
   const products = useMemo(() => sensitiveFirst(place.opened.length > 0 ? place.opened : place.products), [place]);
   const count = products.length;
-  const { text, fill } = tones[lookOf(level).tone];
+  const { tone } = lookOf(level);
+  const { text } = tones[tone];
   const sentences = [
     level && t(`heat.card.${level}Advice`, { count, temperature: degrees(highC) }),
     cabinC != null && t("heat.card.cabin", { temperature: degrees(cabinC) }),
@@ -32,7 +33,7 @@ export const WarmPlaceCard = ({ place, advice: { level, highC, cabinC, unopened 
   ];
 
   return (
-    <LinearGradient colors={fill} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
+    <Gradient tone={tone} style={styles.card}>
       <Touchable onPress={onOpen} style={styles.top}>
         <Icon name={placeIcon(place)} color={text} />
         <View style={styles.titles}>
@@ -75,7 +76,7 @@ export const WarmPlaceCard = ({ place, advice: { level, highC, cabinC, unopened 
           style={styles.move}
         />
       </View>
-    </LinearGradient>
+    </Gradient>
   );
 };
 

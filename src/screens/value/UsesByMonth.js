@@ -9,7 +9,7 @@ import { firstDayOf, monthsEndingOn } from "../../rules/calendar";
 import { selectToday } from "../../store/slices/app.slice";
 import { readUsesByMonth } from "../../store/usageQueries";
 import { monthOf } from "../../utils/days";
-import { useLogQuery } from "../hooks/useLogQuery";
+import { useStoredValue } from "../hooks/useStoredValue";
 
 export const UsesByMonth = ({ category, revision }) => {
   const { t } = useTranslation();
@@ -17,7 +17,7 @@ export const UsesByMonth = ({ category, revision }) => {
   const thisMonth = monthOf(useSelector(selectToday));
   const months = useMemo(() => monthsEndingOn(thisMonth, 12), [thisMonth]);
   const query = useMemo(() => readUsesByMonth(months, category), [months, category]);
-  const { value: counts, failed, retry } = useLogQuery(query, revision);
+  const { value: counts, failed, retry } = useStoredValue(query, revision);
 
   const bars = months.map((month, index) => ({
     key: month,

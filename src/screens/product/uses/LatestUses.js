@@ -2,7 +2,7 @@ import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import { Section } from "../../../components/layout/Section";
 import { readUses } from "../../../store/usageQueries";
-import { useLogQuery } from "../../hooks/useLogQuery";
+import { useStoredValue } from "../../hooks/useStoredValue";
 import { UseRow } from "../../useHistory/UseRow";
 
 const SHOWN = 3;
@@ -10,7 +10,7 @@ const SHOWN = 3;
 export const LatestUses = ({ product, revision }) => {
   const { t } = useTranslation();
   const { id } = product;
-  const { value: uses } = useLogQuery(
+  const { value: uses } = useStoredValue(
     useMemo(() => readUses(id, { limit: SHOWN }), [id]),
     revision
   );

@@ -2,10 +2,10 @@ import { useEffect, useState } from "react";
 import { useDispatch } from "react-redux";
 
 /**
- * Runs a memoised thunk that reads the use log, and again whenever `revision` changes. The last `value` stays until
+ * Runs a memoised thunk that reads the database, and again whenever `revision` changes. The last `value` stays until
  * the next arrives, so nothing flickers.
  */
-export const useLogQuery = (thunk, revision) => {
+export const useStoredValue = (thunk, revision) => {
   const dispatch = useDispatch();
   const [answer, setAnswer] = useState({ value: undefined, failed: false });
   const [tries, setTries] = useState(0);
