@@ -10,7 +10,7 @@ import { scratchFolder } from "../test/scratch.js";
 import { createClock, createWorld } from "../test/world.js";
 import { openApp } from "./harness.js";
 
-export const SIZES = {
+const SIZES = {
   showcase: {},
   usual: { products: 400, uses: 11_000, favouriteUses: 2000 },
   large: { products: 4000, uses: 110_000, favouriteUses: 2000 },

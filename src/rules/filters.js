@@ -15,7 +15,7 @@ export const NO_FILTERS = {
   price: null,
 };
 
-export const brandKeyOf = oncePer(({ brand }) => nameKey(brand));
+const brandKeyOf = oncePer(({ brand }) => nameKey(brand));
 const placeKeyOf = oncePer(({ storage }) => nameKey(storage));
 
 const isPricedWithin = (product, { currency, min, max }) =>

@@ -1,7 +1,7 @@
 import { BREAK, isDigit, toLetters } from "./ingredientText.js";
 
 /** The ways a term can be found, surest first. */
-export const MATCH_KINDS = ["whole", "synonym", "part", "possible"];
+const MATCH_KINDS = ["whole", "synonym", "part", "possible"];
 
 const SYNONYMS = new Map([
   ["fragrance", "parfum"],

@@ -4,7 +4,7 @@
 import { isTombstone } from "./recordTypes.js";
 import { contentOf } from "./sync.js";
 
-export const isWaiting = (record) => record.syncedAt !== record.updatedAt;
+const isWaiting = (record) => record.syncedAt !== record.updatedAt;
 
 const isSame = (type, one, other) =>
   one.deletedAt === other.deletedAt && JSON.stringify(contentOf(type, one)) === JSON.stringify(contentOf(type, other));

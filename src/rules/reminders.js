@@ -8,10 +8,10 @@ import { isActive } from "./product.js";
 import { derivedId, RECORD_TYPES } from "./recordTypes.js";
 import { reviewDayOf } from "./useBy.js";
 
-export const SNOOZE_DAYS = 3;
-export const NOTIFY_HOUR = 9;
+const SNOOZE_DAYS = 3;
+const NOTIFY_HOUR = 9;
 // iOS keeps 64 pending notifications and silently drops the rest.
-export const MAX_PENDING = 60;
+const MAX_PENDING = 60;
 
 /** The intervals that need no paid plan. */
 export const FREE_DAYS = { review: 30, cleaning: 7 };

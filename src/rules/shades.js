@@ -2,7 +2,7 @@ import { convertRgbToLab65, differenceCiede2000 } from "culori";
 import { PRODUCT_TYPES } from "../data/categories.js";
 import { chunksOf, groupBy, oncePer } from "../utils/collections.js";
 
-export const SHADE_AREAS = ["lips", "face", "eyes", "nails"];
+const SHADE_AREAS = ["lips", "face", "eyes", "nails"];
 
 export const areaOf = ({ type, category }) => PRODUCT_TYPES[type]?.area ?? (category === "nail" ? "nails" : null);
 

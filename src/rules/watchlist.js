@@ -3,7 +3,7 @@ import { derivedId, RECORD_TYPES } from "./recordTypes.js";
 import { wordsOf } from "../utils/text.js";
 
 /** Spellings that would match the same text share one id, so a term is listed once. */
-export const watchTermFor = (typed) => {
+const watchTermFor = (typed) => {
   const term = typed.trim().replace(/\s+/g, " ").toLowerCase();
   return { id: derivedId("watchTerm", wordsOf(term).join(" ")), term };
 };

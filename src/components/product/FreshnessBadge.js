@@ -4,7 +4,7 @@ import { Badge } from "../feedback/Badge";
 
 const TONES = { fresh: "good", soon: "warn", due: "bad" };
 
-export const freshnessText = (t, { state, daysLeft }) =>
+const freshnessText = (t, { state, daysLeft }) =>
   daysLeft > 0 ? t("common.days", { count: daysLeft }) : t(`common.freshness.${state}`);
 
 export const FreshnessBadge = ({ product, today }) => {

@@ -1,5 +1,5 @@
 export const DAILY_KEPT = 7;
-export const SAFETY_KEPT = 3;
+const SAFETY_KEPT = 3;
 
 /**
  * The backups to keep, from a list with the newest first. After the collection has halved, the last backup from

@@ -11,7 +11,7 @@ export const LEFT_OUT = "leftOut";
 export const COLUMN_FIELDS = [...Object.keys(HEADER_WORDS), EXTRA, LEFT_OUT];
 
 /** Fields that several columns can fill together, as a shade's name and number do. */
-export const SHARED_FIELDS = ["shade", "notes", EXTRA, LEFT_OUT];
+const SHARED_FIELDS = ["shade", "notes", EXTRA, LEFT_OUT];
 
 const SAMPLE_SIZE = 50;
 

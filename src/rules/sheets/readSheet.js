@@ -5,8 +5,8 @@ import { Refusal } from "../../utils/refusal.js";
 import { cellText } from "./cellText.js";
 import { findHeaderRow, ROWS_SEARCHED } from "./headers.js";
 
-export const MAX_SHEET_MB = 20;
-export const MAX_SHEET_ROWS = 20_000;
+const MAX_SHEET_MB = 20;
+const MAX_SHEET_ROWS = 20_000;
 const MAX_UNPACKED_MB = 100;
 const MAX_COLUMNS = 200;
 const MB = 1024 * 1024;
