@@ -49,8 +49,6 @@ export const shadeRows = (products, columns) => {
 
 const ciede2000 = differenceCiede2000();
 
-export const colorDistance = (a, b) => ciede2000(labOf(a), labOf(b));
-
 // CIEDE2000 divides a difference in lightness by at most this, which bounds the distance from below.
 const MOST_LIGHTNESS_WEIGHT = 1.75;
 

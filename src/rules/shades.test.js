@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { closestShades, colorDistance, isInGroup, likenessOf, readHexColor, shadeGroups, shadeRows } from "./shades.js";
+import { closestShades, isInGroup, likenessOf, readHexColor, shadeGroups, shadeRows } from "./shades.js";
 
 const hex = fc.integer({ min: 0, max: 0xffffff }).map((rgb) => `#${rgb.toString(16).padStart(6, "0")}`);
 const owning = (colors) => colors.map((shadeColor, index) => ({ id: `p${index}`, shadeColor }));
@@ -13,6 +13,8 @@ test.each([
   ["rose", null],
   ["", null],
 ])("reads %j as %j", (text, color) => expect(readHexColor(text)).toBe(color));
+
+const colorDistance = (a, b) => closestShades({ id: "a", shadeColor: a }, [{ id: "b", shadeColor: b }], 1)[0].distance;
 
 test("measures by CIEDE2000, not by straight distance", () => {
   expect(colorDistance("#000000", "#ffffff")).toBeCloseTo(100, 1);
