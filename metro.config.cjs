@@ -10,11 +10,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
 
-// Builds inline these settings, but Metro's cache does not notice when one changes.
-config.cacheVersion += JSON.stringify(
-  Object.entries(process.env)
-    .filter(([name]) => name.startsWith("EXPO_PUBLIC_"))
-    .sort()
-);
+// Transforms inline these settings and, for a DOM component, this folder's path. Metro's cache notices neither, and
+// every checkout on a machine shares it.
+const publicSettings = Object.entries(process.env).filter(([name]) => name.startsWith("EXPO_PUBLIC_"));
+config.cacheVersion += JSON.stringify([__dirname, publicSettings.sort()]);
 
 module.exports = config;
