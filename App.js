@@ -4,7 +4,7 @@ import { reloadAppAsync } from "expo";
 import { loadAsync } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { useEffect, useState } from "react";
+import { startTransition, useEffect, useState } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { applyLocale, localeFor } from "./src/components/app/language";
 import { ICON_FONT } from "./src/components/controls/Icon";
@@ -13,11 +13,12 @@ import { connect } from "./src/db/connect";
 import { openDatabase } from "./src/db/database";
 import { createDevice } from "./src/device/device";
 import { VisionHost } from "./src/device/VisionHost";
-import { Rehearsal } from "./src/navigation/Rehearsal";
 import { Shell } from "./src/navigation/Shell";
 import { Recovery } from "./src/screens/Recovery";
+import { loadFirstScreen } from "./src/store/firstScreen";
+import { loadPreferences, loadRecords } from "./src/store/launch";
 import { SETTINGS_KEY } from "./src/store/slices/settings.slice";
-import { openStore } from "./src/store/store";
+import { createStore } from "./src/store/store";
 
 const clock = { now: () => Date.now() };
 const device = createDevice({ space: process.env.EXPO_PUBLIC_DEMO ? "demo" : "collection", clock });
@@ -28,12 +29,8 @@ const http = {
   request: async (config) => (client ??= (await import("./src/device/http")).createHttp()).request(config),
 };
 
-const openCollection = async () => {
-  const db = await openDatabase(await connect(device.space), { now: clock.now, newId: device.newId });
-  const store = await openStore({ db, device, http, clock });
-  if (process.env.EXPO_PUBLIC_DEMO) await store.dispatch((await import("./src/store/demo")).seedDemo());
-  return store;
-};
+const db = openDatabase(connect(device.space), { now: clock.now, newId: device.newId });
+const store = createStore({ db, device, http, clock });
 
 const loadLanguage = async () => {
   const settings = await device.preferences.get(SETTINGS_KEY).catch(() => null);
@@ -44,30 +41,50 @@ const loadLanguage = async () => {
 const loadText = () =>
   Promise.allSettled([loadAsync({ NotoSerif_400Regular, NotoSerif_700Bold, ...ICON_FONT }), loadLanguage()]);
 
+const failureOf = (promise) =>
+  promise.then(
+    () => null,
+    (error) => error
+  );
+
+const recordsFailure = failureOf(store.dispatch(loadRecords()));
+
+const prepareFirstScreen = async () => {
+  await store.dispatch(loadPreferences());
+  await store.dispatch(loadFirstScreen());
+  if (process.env.EXPO_PUBLIC_DEMO && !(await recordsFailure)) {
+    await store.dispatch((await import("./src/store/demo")).seedDemo());
+  }
+};
+
 preventAutoHideAsync();
-const opening = openCollection().then(
-  (store) => ({ store }),
-  (error) => ({ error })
-);
+const starting = Promise.all([failureOf(prepareFirstScreen()), loadText()]);
 
 export const App = () => {
-  const [{ rehearsing, store, error }, setStage] = useState({});
+  const [started, setStarted] = useState(false);
+  const [error, setError] = useState(null);
 
   useEffect(() => {
-    loadText()
-      .then(() => setStage({ rehearsing: true }))
-      .then(() => opening)
-      .then(setStage)
-      .then(hideAsync);
+    starting.then(async ([failure]) => {
+      // A transition yields as it renders, so the database's answers are not kept waiting.
+      if (!failure) startTransition(() => setStarted(true));
+      setError(failure ?? (await recordsFailure));
+    });
   }, []);
+
+  useEffect(() => {
+    if (started || error) hideAsync();
+  }, [started, error]);
 
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar style="dark" />
       <GestureRoot>
-        {rehearsing && <Rehearsal />}
-        {store && <Shell store={store} device={device} />}
-        {error && <Recovery error={error} onRetry={() => reloadAppAsync()} />}
+        {error ? (
+          <Recovery error={error} onRetry={() => reloadAppAsync()} />
+        ) : (
+          started && <Shell store={store} device={device} />
+        )}
       </GestureRoot>
       <VisionHost vision={device.vision} />
     </SafeAreaProvider>

@@ -17,10 +17,15 @@ export const createPhone = async ({ onboarded = true, ...options } = {}) => {
 };
 
 /** Renders the whole app, opened on a route over the Collection. */
-export const showApp = async (world, name, params) => {
+export const renderApp = async (world, name, params) => {
   await Promise.all([applyLocale("en-US"), loadDeferred()]);
   const routes = [{ name: "Collection" }, ...(name ? [{ name, params }] : [])];
   render(<Shell store={world.store} device={world.device} initialState={{ routes }} />);
+};
+
+/** The same, once its first reads have ended. */
+export const showApp = async (world, name, params) => {
+  await renderApp(world, name, params);
   await settle(world);
 };
 

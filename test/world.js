@@ -3,8 +3,10 @@ import { openDatabase } from "../src/db/database.js";
 import { createLocalDevice } from "../src/device/device.local.js";
 import { createHttp } from "../src/device/http.js";
 import { newProduct } from "../src/rules/product.js";
+import { loadFirstScreen } from "../src/store/firstScreen.js";
+import { loadPreferences, loadRecords } from "../src/store/launch.js";
 import { purchase } from "../src/store/slices/plan.slice.js";
-import { openStore } from "../src/store/store.js";
+import { createStore } from "../src/store/store.js";
 import { write } from "../src/store/write.js";
 import { connectInNode } from "./nodeSqlite.js";
 
@@ -30,11 +32,21 @@ export const createWorld = async ({
     http,
     dispatch: (action) => world.store.dispatch(action),
     select: (selector, ...args) => selector(world.store.getState(), ...args),
-    relaunch: async () => {
+    /** Launches up to the first screen, and gives the function that lets the database open. */
+    beginLaunch: async () => {
       world.store?.stopListening();
-      world.db = await openDatabase(connection, { now: clock.now, newId });
-      world.store = await openStore({ db: world.db, device, http, clock });
+      let connect;
+      world.db = openDatabase(new Promise((resolve) => (connect = resolve)), { now: clock.now, newId });
+      world.store = createStore({ db: world.db, device, http, clock });
+      const loading = world.dispatch(loadRecords());
+      await world.dispatch(loadPreferences());
+      await world.dispatch(loadFirstScreen());
+      return () => {
+        connect(connection);
+        return loading;
+      };
     },
+    relaunch: async () => (await world.beginLaunch())(),
     put: (type, records) => world.dispatch(write((tx) => tx.put(type, records))),
     addProducts: (list) =>
       world.put(

@@ -18,24 +18,32 @@ const ensureDeviceId = async (tx, newId) => {
   return deviceId;
 };
 
+const prepare = async (connecting, { now, newId }) => {
+  const connection = await connecting;
+  await migrate(connection);
+  return { connection, deviceId: await ensureDeviceId(createTransaction(connection, { now }), newId) };
+};
+
 /**
  * One connection behind one queue, because overlapping transactions in expo-sqlite are not atomic. A job must not
  * wait for another job. Queries are functions of a transaction: `db.read((tx) => db.uses.onDay(tx, day))`.
+ * Jobs may be queued while the file opens; if it cannot be opened or migrated, each of them fails with the cause.
  */
-export const openDatabase = async (connection, { now, newId }) => {
-  await migrate(connection);
-  const deviceId = await ensureDeviceId(createTransaction(connection, { now }), newId);
-  const enqueue = createQueue();
-  const begin = () => createTransaction(connection, { now, deviceId });
+export const openDatabase = (connecting, { now, newId }) => {
+  const prepared = prepare(connecting, { now, newId });
+  const queue = createQueue();
+  const enqueue = (job) =>
+    queue(async () => {
+      const { connection, deviceId } = await prepared;
+      return job(createTransaction(connection, { now, deviceId }), connection);
+    });
 
   return {
     ...QUERIES,
-    deviceId,
-    read: (work) => enqueue(() => work(begin())),
+    read: (work) => enqueue((tx) => work(tx)),
     /** `onCommit` receives the changed records by type before the next job starts. */
     write: (work, onCommit) =>
-      enqueue(async () => {
-        const tx = begin();
+      enqueue(async (tx, connection) => {
         const result = await inTransaction(connection, async () => {
           const value = await work(tx);
           if (tx.usedProductIds.size) tx.changes.useSummary = await collection.summariesOf(tx, [...tx.usedProductIds]);
@@ -44,6 +52,6 @@ export const openDatabase = async (connection, { now, newId }) => {
         onCommit?.(tx.changes);
         return result;
       }),
-    close: () => enqueue(() => connection.closeAsync()),
+    close: () => enqueue((_, connection) => connection.closeAsync()),
   };
 };

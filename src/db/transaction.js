@@ -79,6 +79,7 @@ export const createTransaction = (connection, { now, deviceId }) => {
     );
 
   return {
+    deviceId,
     changes,
     usedProductIds,
     all,

@@ -7,6 +7,7 @@ import { Toasts } from "../components/feedback/Toasts";
 import { Onboarding } from "../screens/Onboarding";
 import { Recovery } from "../screens/Recovery";
 import { selectOfferReason } from "../store/slices/plan.slice";
+import { selectIsLoaded } from "../store/slices/records.slice";
 import { selectSettings } from "../store/slices/settings.slice";
 import { Stack } from "./Stack";
 import { useDeferred } from "./useDeferred";
@@ -32,21 +33,24 @@ const UpgradeWhenOffered = () => {
 const Screens = ({ initialState }) =>
   useSelector((state) => selectSettings(state).onboarded) ? <Stack initialState={initialState} /> : <Onboarding />;
 
-/** The whole interface, over an open store. */
-export const Shell = ({ store, device, initialState }) => {
-  useLifecycle(store, device.clock);
-  return (
+const Lifecycle = ({ store, clock }) => useLifecycle(store, clock);
+
+// Background work would take the first screen's few records for the whole collection.
+const LifecycleWhenLoaded = (props) => useSelector(selectIsLoaded) && <Lifecycle {...props} />;
+
+/** The whole interface, over a store that holds the settings. */
+export const Shell = ({ store, device, initialState }) => (
+  <Provider store={store}>
     <CrashGuard>
-      <Provider store={store}>
-        <DeviceContext value={device}>
-          <Toasts>
-            <Dialogs>
-              <Screens initialState={initialState} />
-              <UpgradeWhenOffered />
-            </Dialogs>
-          </Toasts>
-        </DeviceContext>
-      </Provider>
+      <DeviceContext value={device}>
+        <Toasts>
+          <Dialogs>
+            <Screens initialState={initialState} />
+            <UpgradeWhenOffered />
+          </Dialogs>
+        </Toasts>
+      </DeviceContext>
     </CrashGuard>
-  );
-};
+    <LifecycleWhenLoaded store={store} clock={device.clock} />
+  </Provider>
+);

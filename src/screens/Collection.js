@@ -6,12 +6,14 @@ import { useDispatch, useSelector } from "react-redux";
 import { useFormat } from "../components/app/useFormat";
 import { Button } from "../components/controls/Button";
 import { IconButton } from "../components/controls/IconButton";
+import { Busy } from "../components/feedback/Busy";
 import { colors } from "../data/theme";
 import { countFilters, NO_FILTERS } from "../rules/filters";
 import { totalsByCurrency } from "../rules/money";
 import { searchProducts } from "../rules/search";
 import { browse, selectBrowsedProducts, selectCategory, selectFilters } from "../store/slices/browse.slice";
 import { selectActiveCount } from "../store/slices/products.slice";
+import { selectIsLoaded } from "../store/slices/records.slice";
 import { CollectionEmpty } from "./collection/CollectionEmpty";
 import { CollectionTop } from "./collection/CollectionTop";
 import { ListIntro } from "./collection/ListIntro";
@@ -20,12 +22,15 @@ import { ProductList } from "./collection/ProductList";
 import { SelectionDock } from "./collection/SelectionDock";
 import { useSelection } from "./collection/useSelection";
 
+const BLANK_LINE = "\u00a0";
+
 export const Collection = ({ navigation }) => {
   const { t } = useTranslation();
   const format = useFormat();
   const dispatch = useDispatch();
   const list = useRef(null);
   const [query, setQuery] = useState("");
+  const isLoaded = useSelector(selectIsLoaded);
   const total = useSelector(selectActiveCount);
   const category = useSelector(selectCategory);
   const filters = useSelector(selectFilters);
@@ -34,7 +39,7 @@ export const Collection = ({ navigation }) => {
   const selection = useSelection(shown);
   const open = useCallback((id) => navigation.navigate("Product", { id }), [navigation]);
 
-  useFocusEffect(useCallback(() => void dispatch(browse()), [dispatch]));
+  useFocusEffect(useCallback(() => void (isLoaded && dispatch(browse())), [dispatch, isLoaded]));
 
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset() > 0) list.current.scrollToOffset({ offset: 0, animated: false });
@@ -53,7 +58,7 @@ export const Collection = ({ navigation }) => {
     <View style={styles.page}>
       <CollectionTop
         title={selection.ids ? t("catalogue.selected", { count: selection.products.length }) : t("catalogue.title")}
-        subtitle={worth ? `${count} · ${worth}` : count}
+        subtitle={!isLoaded ? BLANK_LINE : worth ? `${count} · ${worth}` : count}
         query={query}
         onQuery={setQuery}
         actions={
@@ -73,7 +78,7 @@ export const Collection = ({ navigation }) => {
         onOpen={open}
         onSelect={selection.toggle}
         header={total > 0 && <ListIntro />}
-        empty={<CollectionEmpty hasProducts={total > 0} onShowAll={showAll} />}
+        empty={isLoaded ? <CollectionEmpty hasProducts={total > 0} onShowAll={showAll} /> : <Busy />}
         footer={
           shown.length > 1 &&
           !selection.ids && <Button kind="link" title={t("catalogue.selectSeveral")} onPress={selection.start} />

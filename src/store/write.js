@@ -1,5 +1,6 @@
 import { allows, FREE_PRODUCT_LIMIT, PLAN_LIMIT, roomLeft } from "../rules/plan.js";
 import { Refusal } from "../utils/refusal.js";
+import { forgetFirstScreen } from "./firstScreen.js";
 import { selectEntitlement } from "./slices/plan.slice.js";
 import { selectActiveCount } from "./slices/products.slice.js";
 import { recordsCommitted } from "./slices/records.slice.js";
@@ -21,11 +22,12 @@ const refusePastLimit = async (tx, db, state, keepsUpTo) => {
  */
 export const write =
   (work, { keepsUpTo = 0, meta } = {}) =>
-  (dispatch, getState, { db }) =>
+  (dispatch, getState, { db, device }) =>
     db.write(
       async (tx) => {
         const result = await work(tx);
         await refusePastLimit(tx, db, getState(), keepsUpTo);
+        if (tx.usedProductIds.size > 0 || Object.keys(tx.changes).length > 0) await forgetFirstScreen(device);
         return result;
       },
       (changes) => (meta || Object.keys(changes).length > 0) && dispatch(recordsCommitted(changes, meta))

@@ -1,4 +1,4 @@
-const PLAIN = /^[ -&(-_a-~]*$/;
+const PLAIN = /^[\t -&(-_a-~]*$/;
 const ACCENTS_AND_APOSTROPHES = /[\u0300-\u036f'’‘`ʼ\u00ad\u200b]/g;
 // Letters that Unicode does not decompose into a base letter and an accent.
 const BASE_LETTERS = { ł: "l", ø: "o", đ: "d", ß: "ss", æ: "ae", œ: "oe", ı: "i", ς: "σ" };

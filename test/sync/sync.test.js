@@ -104,9 +104,11 @@ describe("syncing a collection", () => {
   test("an edit made while its record is winning a tie is still sent", async () => {
     const shared = await sharing();
     const { id } = shared;
-    const [low, high] = [shared.a, shared.b].sort((one, other) => (one.db.deviceId < other.db.deviceId ? -1 : 1));
+    const [idA, idB] = await Promise.all([shared.a, shared.b].map(({ db }) => db.read((tx) => tx.deviceId)));
+    const [low, high] = idA < idB ? [shared.a, shared.b] : [shared.b, shared.a];
     clock.advance(1000);
-    for (const device of [low, high]) await device.dispatch(updateProduct(id, { notes: device.db.deviceId }));
+    await low.dispatch(updateProduct(id, { notes: "low" }));
+    await high.dispatch(updateProduct(id, { notes: "high" }));
     await low.sync();
     high.network = async (request, send) => {
       if (request.method !== "POST") return send();

@@ -1,4 +1,4 @@
-import { createSelector, createSlice } from "@reduxjs/toolkit";
+import { createSelector, createSlice, weakMapMemoize } from "@reduxjs/toolkit";
 import { brandsOf, filterProducts, NO_FILTERS } from "../../rules/filters.js";
 import { sortByName, sortProducts, SORTS_BY_USE } from "../../rules/sorting.js";
 import { selectToday } from "./app.slice.js";
@@ -26,14 +26,17 @@ const selectOrderSummaries = (state) => state.browse.summaries ?? state.records.
 
 const selectByName = createSelector([selectActiveProducts], sortByName);
 
-const selectSorted = createSelector(
-  [
-    selectByName,
-    selectSort,
-    (state) => (SORTS_BY_USE.includes(selectSort(state)) ? selectOrderSummaries(state) : null),
-  ],
-  sortProducts
-);
+const sortOnce = weakMapMemoize(sortProducts);
+
+const sortedWith = (state, summaries) => {
+  const sort = selectSort(state);
+  return sortOnce(selectByName(state), sort, SORTS_BY_USE.includes(sort) ? summaries : null);
+};
+
+const selectSorted = (state) => sortedWith(state, selectOrderSummaries(state));
+
+/** What the next launch will list: unfiltered, and caught up with every use. */
+export const selectLaunchOrder = (state) => sortedWith(state, state.records.useSummary);
 
 export const selectBrowsedProducts = createSelector(
   [

@@ -10,10 +10,12 @@ const lists = new WeakMap();
 
 const isSame = (a, b) => a === b || (a.length === b.length && a.every((record, index) => record === b[index]));
 
+export const selectPhotoRecords = (state, ownerId) => groupsOf(state.records.photo).get(ownerId) ?? NONE;
+
 /** A product's or kit item's photos in order, cover first. A cut-out carries its hidden `original`. */
 export const selectPhotos = (state, ownerId) => {
-  const records = groupsOf(state.records.photo).get(ownerId);
-  if (!records) return NONE;
+  const records = selectPhotoRecords(state, ownerId);
+  if (records === NONE) return NONE;
   const known = lists.get(records[0]);
   if (known && isSame(known.records, records)) return known.visible;
   const visible = visiblePhotos(records);

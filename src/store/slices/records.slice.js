@@ -17,13 +17,19 @@ const withChanges = (type, index, records) => {
   return Object.freeze(next);
 };
 
-/** A mirror of the database, as `{ [type]: { [id]: record } }`. Only committed writes change it. */
+const indexed = (records) =>
+  Object.fromEntries(HELD_TYPES.map((type) => [type, Object.freeze(indexById(records[type] ?? []))]));
+
+/**
+ * A mirror of the database, as `{ [type]: { [id]: record } }`. Only committed writes change it. Until `isWhole` it
+ * holds no more than the first screen.
+ */
 export const recordsSlice = createSlice({
   name: "records",
-  initialState: Object.fromEntries(HELD_TYPES.map((type) => [type, {}])),
+  initialState: { ...indexed({}), isWhole: false },
   reducers: {
-    recordsLoaded: (_, { payload }) =>
-      Object.fromEntries(HELD_TYPES.map((type) => [type, Object.freeze(indexById(payload[type]))])),
+    firstRecordsLoaded: (state, { payload }) => (state.isWhole ? state : { ...indexed(payload), isWhole: false }),
+    recordsLoaded: (_, { payload }) => ({ ...indexed(payload), isWhole: true }),
     recordsCommitted: {
       prepare: (changes, meta = {}) => ({ payload: changes, meta }),
       reducer: (draft, { payload }) => {
@@ -35,7 +41,9 @@ export const recordsSlice = createSlice({
   },
 });
 
-export const { recordsLoaded, recordsCommitted } = recordsSlice.actions;
+export const { firstRecordsLoaded, recordsLoaded, recordsCommitted } = recordsSlice.actions;
+
+export const selectIsLoaded = (state) => state.records.isWhole;
 
 /** `selectAll.wishItem(state)` lists the records of a type. */
 export const selectAll = Object.fromEntries(

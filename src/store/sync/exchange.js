@@ -42,7 +42,7 @@ const receive = async (tx, db, records, sentStamps = new Map()) => {
       if (decision === "keep") continue;
       if (decision === "revive") {
         const updatedAt = Math.max(local.updatedAt, remote.updatedAt + 1);
-        stored.push({ ...local, updatedAt, deviceId: db.deviceId, syncedAt: remote.updatedAt });
+        stored.push({ ...local, updatedAt, deviceId: tx.deviceId, syncedAt: remote.updatedAt });
       } else {
         stored.push(remote);
         taken.push(wire);
