@@ -74,3 +74,16 @@ test("a long list keeps its place, and stays virtual, behind another screen", as
   await app.page.waitForFunction(() => [...document.querySelectorAll("div")].some((view) => view.scrollTop > 5000));
   assert.ok((await logButtons(app).count()) < 60);
 });
+
+test("the browser's Back closes a sheet first, and then the screen", async (t) => {
+  const app = await openSeeded(t);
+  await rowOf(app, "Lash Lift").click();
+  await app.press("More", "Delete");
+  await app.see("Delete this product?");
+  // A Back that the page holds up never ends as a navigation.
+  await app.page.goBack({ timeout: 500 }).catch(() => {});
+  await app.gone("Delete this product?");
+  await app.button("Log use").waitFor();
+  await app.page.goBack();
+  await rowOf(app, "Lash Lift").waitFor();
+});
