@@ -9,6 +9,9 @@ const foldedLabelOf = oncePer(({ name, brand, shade }) => fold(`${name} ${brand 
 /** Name, brand, shade and notes, folded. */
 export const searchTextOf = oncePer((product) => `${foldedLabelOf(product)} ${fold(product.notes)}`);
 
+/** Folds the products ahead of the first key press, which would otherwise wait for it. */
+export const prepareSearch = (products) => products.forEach(searchTextOf);
+
 /** Every word of the query must appear somewhere, in any order. */
 export const searchProducts = (products, query) => {
   const terms = searchTerms(query);

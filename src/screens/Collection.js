@@ -10,7 +10,7 @@ import { Busy } from "../components/feedback/Busy";
 import { colors } from "../data/theme";
 import { countFilters, NO_FILTERS } from "../rules/filters";
 import { totalsByCurrency } from "../rules/money";
-import { searchProducts } from "../rules/search";
+import { prepareSearch, searchProducts } from "../rules/search";
 import { browse, selectBrowsedProducts, selectCategory, selectFilters } from "../store/slices/browse.slice";
 import { selectActiveCount } from "../store/slices/products.slice";
 import { selectIsLoaded } from "../store/slices/records.slice";
@@ -61,6 +61,7 @@ export const Collection = ({ navigation }) => {
         subtitle={!isLoaded ? BLANK_LINE : worth ? `${count} · ${worth}` : count}
         query={query}
         onQuery={setQuery}
+        onSearchFocus={() => prepareSearch(browsed)}
         actions={
           selection.ids && (
             <>

@@ -23,8 +23,9 @@ export const chunksOf = (items, size) =>
 export const oncePer = (compute) => {
   const results = new WeakMap();
   return (subject) => {
-    if (!results.has(subject)) results.set(subject, compute(subject));
-    return results.get(subject);
+    let result = results.get(subject);
+    if (result === undefined) results.set(subject, (result = compute(subject)));
+    return result;
   };
 };
 

@@ -8,7 +8,7 @@ import { oneLineInput } from "./Text";
 export const SEARCH_HEIGHT = 48;
 
 /** White on a blush header, or `outlined` on the page. */
-export const SearchBox = ({ value, onChangeText, outlined, style }) => {
+export const SearchBox = ({ value, onChangeText, onFocus, outlined, style }) => {
   const { t } = useTranslation();
   return (
     <View style={[styles.box, outlined && styles.outlined, style]}>
@@ -19,6 +19,7 @@ export const SearchBox = ({ value, onChangeText, outlined, style }) => {
         placeholderTextColor={colors.muted}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         autoCorrect={false}
         autoCapitalize="none"
         returnKeyType="search"

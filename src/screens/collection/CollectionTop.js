@@ -15,7 +15,7 @@ import { selectUnseenNoticeCount } from "../../store/slices/notices.slice";
 const LARGE_TEXT = 1.4;
 
 /** `actions` take the menu button's place while products are being selected. */
-export const CollectionTop = ({ title, subtitle, actions, query, onQuery }) => {
+export const CollectionTop = ({ title, subtitle, actions, query, onQuery, onSearchFocus }) => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const filterCount = useSelector((state) => countFilters(selectFilters(state)));
@@ -42,7 +42,7 @@ export const CollectionTop = ({ title, subtitle, actions, query, onQuery }) => {
         )}
       </View>
       <View style={[styles.row, styles.search]}>
-        <SearchBox value={query} onChangeText={onQuery} style={styles.growing} />
+        <SearchBox value={query} onChangeText={onQuery} onFocus={onSearchFocus} style={styles.growing} />
         <IconButton
           icon="tune-variant"
           label={t("catalogue.filters.title")}
