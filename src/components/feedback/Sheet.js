@@ -42,6 +42,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.page,
   },
   tall: { flexGrow: 1 },
-  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.gutter },
-  footer: { gap: space.sm, paddingHorizontal: space.gutter, paddingBottom: space.gutter },
+  content: { gap: space.sm, paddingHorizontal: space.gutter, paddingTop: space.sm, paddingBottom: space.md },
+  footer: { gap: space.sm, padding: space.gutter, paddingTop: space.sm },
 });
