@@ -1,5 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
+import { en } from "../src/data/locales/en.js";
+import { pl } from "../src/data/locales/pl.js";
 import { ROUTES } from "../src/navigation/routes.js";
 import { openSeeded } from "./seed.js";
 
@@ -11,6 +13,29 @@ const LOOKS = {
   tablet: { viewport: { width: 1024, height: 768 }, locale: "es-ES" },
 };
 
+const TEXTS = { "pl-PL": pl };
+
+// Each sheet's screen, then the locale keys of the controls that open it.
+const SHEETS = {
+  sort: ["Collection", "catalogue.sortedBy.useBy"],
+  more: ["Product", "catalogue.detail.more"],
+  move: ["Product", "catalogue.detail.more", "catalogue.move"],
+  delete: ["Product", "catalogue.detail.more", "common.delete"],
+  repurchase: ["Product", "common.fields.repurchaseNote"],
+  goal: ["Product-uses", "uses.goal.title"],
+  photo: ["ProductNew", "photos.add"],
+  type: ["ProductNew", "common.fields.type"],
+  colour: ["ProductNew", "shades.pickColor"],
+  currency: ["ProductNew", "catalogue.form.listCodes"],
+  day: ["Today", "uses.today.pickDay"],
+  temperature: ["Storage", "heat.byHand.open"],
+  kit: ["Kits", "planning.kits.new"],
+  picker: ["Kit", "planning.kits.add"],
+  wish: ["Wishlist", "planning.wishlist.add"],
+  heat: ["Settings", "heat.settings.switch"],
+  server: ["Settings", "heat.server.address"],
+};
+
 const pathsIn = ({ product, travelKit }) => {
   const [{ id }] = product;
   const paths = Object.entries(ROUTES).map(([name, { path }]) => [
@@ -18,7 +43,7 @@ const pathsIn = ({ product, travelKit }) => {
     path.replace(":id", name === "Kit" ? travelKit[0].id : id),
   ]);
   const tabs = ["uses", "safety"].map((tab) => [`Product-${tab}`, `product/${id}?tab=${tab}`]);
-  return Object.entries({ ...Object.fromEntries([...paths, ...tabs]), Place: `${ROUTES.Place.path}?name=Car` });
+  return { ...Object.fromEntries([...paths, ...tabs]), Place: `${ROUTES.Place.path}?name=Car` };
 };
 
 // Runs in the page: text that leaves the screen without a sideways scroller, a raw locale key, or a small target.
@@ -44,16 +69,43 @@ const findFaults = () => {
   return faults;
 };
 
+const faultsOf = async (app, name) => {
+  await app.page.waitForTimeout(300);
+  const inaccessible = await app.inspect(name).then(
+    () => [],
+    ({ actual }) => actual
+  );
+  return [...inaccessible, ...(await app.page.evaluate(findFaults)).map((fault) => `${name}: ${fault}`)];
+};
+
+const pressByKey = (app, texts, key) => {
+  const name = key.split(".").reduce((group, part) => group[part], texts);
+  const control = app.page.getByRole("button", { name }).or(app.page.getByRole("switch", { name }));
+  return control.last().click();
+};
+
 for (const [look, options] of Object.entries(LOOKS)) {
   test(`every screen fits and is accessible: ${look}`, async (t) => {
     const app = await openSeeded(t, options);
     const faults = [];
-    for (const [name, path] of pathsIn(app.collection)) {
+    for (const [name, path] of Object.entries(pathsIn(app.collection))) {
       await app.goto(`/${path}`);
       await app.page.getByRole("heading", { level: 1 }).first().waitFor();
-      await app.page.waitForTimeout(300);
-      await app.inspect(`${look}-${name}`).catch((error) => faults.push(...error.actual));
-      faults.push(...(await app.page.evaluate(findFaults)).map((fault) => `${name}: ${fault}`));
+      faults.push(...(await faultsOf(app, `${look}-${name}`)));
+    }
+    assert.deepEqual(faults, []);
+  });
+}
+
+for (const look of ["large-text", "polish"]) {
+  test(`sheets fit and are accessible: ${look}`, async (t) => {
+    const app = await openSeeded(t, LOOKS[look]);
+    const faults = [];
+    for (const [name, [screen, ...keys]] of Object.entries(SHEETS)) {
+      await app.goto(`/${pathsIn(app.collection)[screen]}`);
+      for (const key of keys) await pressByKey(app, TEXTS[LOOKS[look].locale] ?? en, key);
+      await app.page.getByRole("dialog").waitFor();
+      faults.push(...(await faultsOf(app, `${look}-sheet-${name}`)));
     }
     assert.deepEqual(faults, []);
   });
