@@ -41,36 +41,31 @@ const loadLanguage = async () => {
 const loadText = () =>
   Promise.allSettled([loadAsync({ NotoSerif_400Regular, NotoSerif_700Bold, ...ICON_FONT }), loadLanguage()]);
 
-const failureOf = (promise) =>
-  promise.then(
-    () => null,
-    (error) => error
-  );
-
-const recordsFailure = failureOf(store.dispatch(loadRecords()));
-
 const prepareFirstScreen = async () => {
   await store.dispatch(loadPreferences());
   await store.dispatch(loadFirstScreen());
-  if (process.env.EXPO_PUBLIC_DEMO && !(await recordsFailure)) {
+  if (process.env.EXPO_PUBLIC_DEMO) {
+    await store.dispatch(loadRecords());
     await store.dispatch((await import("./src/store/demo")).seedDemo());
   }
 };
 
 preventAutoHideAsync();
-const starting = Promise.all([failureOf(prepareFirstScreen()), loadText()]);
+const starting = Promise.allSettled([prepareFirstScreen(), loadText()]);
 
 export const App = () => {
   const [started, setStarted] = useState(false);
   const [error, setError] = useState(null);
 
   useEffect(() => {
-    starting.then(async ([failure]) => {
-      // A transition yields as it renders, so the database's answers are not kept waiting.
-      if (!failure) startTransition(() => setStarted(true));
-      setError(failure ?? (await recordsFailure));
-    });
+    // A transition yields as it renders, so the database can go on opening.
+    starting.then(([{ reason }]) => (reason ? setError(reason) : startTransition(() => setStarted(true))));
   }, []);
+
+  useEffect(() => {
+    // Any sooner, and the records would make React start the first screen over.
+    if (started) store.dispatch(loadRecords()).catch(setError);
+  }, [started]);
 
   useEffect(() => {
     if (started || error) hideAsync();

@@ -31,6 +31,8 @@ const prepare = async (connecting, { now, newId }) => {
  */
 export const openDatabase = (connecting, { now, newId }) => {
   const prepared = prepare(connecting, { now, newId });
+  // The failure is reported by the jobs, of which there may be none yet.
+  prepared.catch(() => {});
   const queue = createQueue();
   const enqueue = (job) =>
     queue(async () => {
