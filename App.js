@@ -4,7 +4,7 @@ import { reloadAppAsync } from "expo";
 import { loadAsync } from "expo-font";
 import { hideAsync, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
-import { startTransition, useEffect, useState } from "react";
+import { startTransition, useEffect, useLayoutEffect, useState } from "react";
 import { initialWindowMetrics, SafeAreaProvider } from "react-native-safe-area-context";
 import { applyLocale, localeFor } from "./src/components/app/language";
 import { ICON_FONT } from "./src/components/controls/Icon";
@@ -62,8 +62,8 @@ export const App = () => {
     starting.then(([{ reason }]) => (reason ? setError(reason) : startTransition(() => setStarted(true))));
   }, []);
 
-  useEffect(() => {
-    // Any sooner, and the records would make React start the first screen over.
+  useLayoutEffect(() => {
+    // Any sooner, and the records would make React start the first screen over. Any later, and a tap could come first.
     if (started) store.dispatch(loadRecords()).catch(setError);
   }, [started]);
 

@@ -38,6 +38,17 @@ test("with no saved rows, a collection that is still being read is not called em
   await screen.findByText("Tint 10");
 });
 
+test("Add product, tapped before a full free collection is read, offers the upgrade", async () => {
+  const world = await createPhone();
+  await world.addProducts(Array.from({ length: 20 }, () => ({})));
+  const openDatabase = await world.beginLaunch();
+  await renderApp(world);
+  await press("Add product");
+  await act(openDatabase);
+  await screen.findByRole("button", { name: "Lifetime" });
+  expect(screen.queryByLabelText("Name")).toBeNull();
+});
+
 test("other screens and the clearing of unused photos wait for the whole collection", async () => {
   const world = await withForty();
   await world.dispatch(saveFirstScreen());

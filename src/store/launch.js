@@ -19,3 +19,9 @@ export const loadRecords =
   () =>
   (dispatch, _, { db }) =>
     db.read(async (tx) => void dispatch(recordsLoaded(await db.collection.loadCollection(tx))));
+
+/** Resolves once `loadRecords` has ended, whether or not it worked. */
+export const awaitRecords =
+  () =>
+  (_, __, { db }) =>
+    db.read(() => {}).catch(() => {});
