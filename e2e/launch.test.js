@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { test } from "node:test";
-import { firstScreenSaved, rowOf } from "./products.js";
+import { openApp } from "./harness.js";
+import { addProduct, firstScreenSaved, rowOf } from "./products.js";
 import { openSeeded } from "./seed.js";
 
 const rowNames = (app) => app.button(/^Log use of/).evaluateAll((buttons) => buttons.map((button) => button.ariaLabel));
@@ -51,4 +52,22 @@ test("a product deleted just before closing does not show at the next launch", a
   await app.inspect("launch-waiting");
   openDatabase();
   await rowOf(app, "Lash Lift").waitFor();
+});
+
+// Runs in the page: what expo-sqlite leaves when the page closes as it makes its first files.
+const leaveOnePoolFile = async () => {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle("expo-sqlite", { create: true });
+  await pool.getFileHandle("first", { create: true });
+};
+
+test("a first launch that was cut short does not spoil the next", async (t) => {
+  const before = async ({ page, goto }) => {
+    await page.route("**/blank", (route) => route.fulfill({ contentType: "text/html", body: "<title>Blank</title>" }));
+    await goto("/blank");
+    await page.evaluate(leaveOnePoolFile);
+  };
+  const app = await openApp(t, { before });
+  await addProduct(app, { Name: "Lash Lift" });
+  await app.restart();
+  await app.see("1 product");
 });

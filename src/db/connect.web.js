@@ -1,5 +1,6 @@
 import { openDatabaseAsync } from "expo-sqlite";
 import { Refusal } from "../utils/refusal.js";
+import { withWholePool } from "./filePool.web.js";
 
 // Long enough for the page that a reload replaces to let go.
 const LOCK_WAIT_MS = 2000;
@@ -27,7 +28,7 @@ export const connect = async (space) => {
   if (!window.isSecureContext) throw new Refusal("common.recovery.insecure");
   await claimDatabase();
   navigator.storage.persist();
-  const connection = await openDatabaseAsync(`${space}.db`).catch(reloadIfBusy);
+  const connection = await withWholePool(() => openDatabaseAsync(`${space}.db`)).catch(reloadIfBusy);
   sessionStorage.removeItem(TRIES_KEY);
   await connection.execAsync("PRAGMA locking_mode = EXCLUSIVE; PRAGMA cache_size = -32000; PRAGMA secure_delete = ON");
   return connection;
