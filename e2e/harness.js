@@ -46,6 +46,10 @@ const presetStorage = (entries) => {
   localStorage.setItem("preset", "done");
 };
 
+// Runs in the page. The Collection shows before its records are read, with a blank in place of their count.
+const hasLaunched = () =>
+  !!document.querySelector("h1") && document.querySelector("h1 + [aria-live]")?.textContent.trim() !== "";
+
 const presets = ({ onboarded, paid, settings }) => {
   const bought = { kind: "lifetime", expiresAt: null };
   return {
@@ -79,7 +83,10 @@ export const openApp = async (t, options = {}) => {
 
   const app = {
     server,
-    goto: (to) => app.page.goto(server.url + to),
+    goto: async (to) => {
+      await app.page.goto(server.url + to);
+      if (to === "/") await app.page.waitForFunction(hasLaunched);
+    },
     role: (role, name) => app.page.getByRole(role, { name, exact: typeof name === "string" }),
     button: (name) => app.role("button", name),
     field: (name) => app.page.getByLabel(name, { exact: true }).filter({ visible: true }),

@@ -4,6 +4,7 @@ import { join } from "node:path";
 import { inventCollection } from "../src/rules/invented/collection.js";
 import { drawPackshot } from "../src/rules/invented/packshot.js";
 import { storeInvented } from "../src/store/demo.js";
+import { FIRST_SCREEN_PATH } from "../src/store/firstScreen.js";
 import { groupBy } from "../src/utils/collections.js";
 import { connectInNode } from "../test/nodeSqlite.js";
 import { scratchFolder } from "../test/scratch.js";
@@ -30,7 +31,7 @@ const createPainter = () => {
 };
 
 // Runs in the page. expo-sqlite keeps a database in a pool file, after a header that starts with its name.
-const fillStorage = async ({ space, parts }) => {
+const fillStorage = async ({ space, parts, stalePath }) => {
   const HEADER_BYTES = 4096;
   const AT_ONCE = 16;
   const root = await navigator.storage.getDirectory();
@@ -66,6 +67,7 @@ const fillStorage = async ({ space, parts }) => {
     const create = (parent) => parent.getDirectoryHandle(names.at(-1), { create: true });
     return (folders[names] ??= folderAt(names.slice(0, -1)).then(create));
   };
+  await (await folderAt([space])).removeEntry(stalePath).catch(() => {});
   const waiting = files.flatMap(({ paths, content }) => paths.map((path) => [[space, ...path.split("/")], content]));
   const writeWaiting = async () => {
     while (waiting.length > 0) {
@@ -94,13 +96,12 @@ const install = async ({ page, goto }, contents) => {
   let end = 0;
   const parts = contents.map(({ bytes, paths }) => ({ paths, start: end, end: (end += bytes.length) }));
   await goto("/");
-  await page.getByRole("heading").first().waitFor();
   await page.route("**/seed/page", (route) => route.fulfill({ contentType: "text/html", body: "<title>Seed</title>" }));
   await page.route("**/seed/bytes", (route) =>
     route.fulfill({ body: Buffer.concat(contents.map(({ bytes }) => bytes)) })
   );
   await goto("/seed/page");
-  await page.evaluate(fillStorage, { space: SPACE, parts });
+  await page.evaluate(fillStorage, { space: SPACE, parts, stalePath: FIRST_SCREEN_PATH });
   await page.unrouteAll();
 };
 
